@@ -1,0 +1,15 @@
+import type { ServerFeature } from '@server/lib/feature';
+import { SERVER_FEATURES } from '@server/serverFeatures';
+
+import { fakeBillingFeature } from './billing';
+import { fakePaymentsFeature } from './payments';
+import { fakePushFeature } from './push';
+import { schedulerFeature } from './scheduler';
+
+export const DEV_FEATURES: readonly ServerFeature[] = [
+  ...SERVER_FEATURES,
+  fakeBillingFeature,
+  fakePaymentsFeature,
+  fakePushFeature,
+  schedulerFeature,
+];

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+import { idSchema } from './fields';
+
+/** Where a link, a push notification or an inbox entry leads. */
+export const destinationSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('event'), eventId: idSchema }),
+  z.object({ type: z.literal('conversation'), conversationId: idSchema }),
+  z.object({ type: z.literal('raffle'), raffleId: idSchema }),
+  z.object({ type: z.literal('business'), businessId: idSchema }),
+  z.object({ type: z.literal('wallet') }),
+]);
+export type Destination = z.infer<typeof destinationSchema>;

@@ -1,0 +1,3 @@
+import type { RefusalCodes } from '../callable';
+
+export const jobsRefusals = {} as const satisfies RefusalCodes;

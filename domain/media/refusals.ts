@@ -1,0 +1,3 @@
+import type { RefusalCodes } from '../callable';
+
+export const mediaRefusals = {} as const satisfies RefusalCodes;

@@ -1,0 +1,3 @@
+import type { RefusalCodes } from '../callable';
+
+export const rafflesRefusals = {} as const satisfies RefusalCodes;

@@ -1,0 +1,3 @@
+import type { RefusalCodes } from '../callable';
+
+export const ticketingRefusals = {} as const satisfies RefusalCodes;

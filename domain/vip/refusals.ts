@@ -1,0 +1,3 @@
+import type { RefusalCodes } from '../callable';
+
+export const vipRefusals = {} as const satisfies RefusalCodes;

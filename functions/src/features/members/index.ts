@@ -1,0 +1,1 @@
+export { readMember, writeMember } from './memberDocuments';

@@ -1,0 +1,3 @@
+import type { ServerFeature } from '@server/lib/feature';
+
+export const moderationFeature: ServerFeature = {};

@@ -1,0 +1,3 @@
+import type { Catalogue } from '../en';
+
+export const vip: Catalogue['vip'] = { refusals: {} };

@@ -1,0 +1,3 @@
+import type { NavigationModule } from '../navigationModule';
+
+export const vipModule: NavigationModule = {};
