@@ -4,6 +4,8 @@ export const PROJECT_ID = 'demo-mimoza';
 export const LOOPBACK_HOST = '127.0.0.1';
 export const SUPPORT_EMAIL = 'hello@mimoza.example';
 
+export const DEV_STRIP_HEIGHT = 24;
+
 export const DEFAULT_PORTS = {
   web: 8081,
   auth: 9099,

@@ -15,3 +15,6 @@ export function mapLocales<Value>(createValue: (locale: Locale) => Value): Local
 export function formatUpperCase(text: string, locale: Locale): string {
   return text.toLocaleUpperCase(LANGUAGE_TAGS[locale]);
 }
+
+/** Each language under its own name, so that a member can find hers from either. */
+export const LANGUAGE_NAMES: Localized<string> = { en: 'English', tr: 'Türkçe' };

@@ -44,7 +44,10 @@ export async function serveDirectory(
   directory: string,
   port: number,
 ): Promise<void> {
-  const server = createServer(sirv(directory, { single: true, etag: true })).listen(port, LOOPBACK_HOST);
+  const server = createServer(sirv(directory, { single: true, etag: true, dev: true })).listen(
+    port,
+    LOOPBACK_HOST,
+  );
   await once(server, 'listening');
   supervisor.addCleanupTask(() => {
     const closed = once(server.close(), 'close');

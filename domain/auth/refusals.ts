@@ -1,3 +1,3 @@
 import type { RefusalCodes } from '../callable';
 
-export const authRefusals = {} as const satisfies RefusalCodes;
+export const authRefusals = { wrong_credentials: 'unauthenticated' } as const satisfies RefusalCodes;

@@ -28,8 +28,8 @@ export const ticketSchema = z.object({
   orderQuantity: z.number().int().default(1),
   /** Read aloud at the door. It identifies a ticket but does not authenticate it. */
   reference: z.string(),
-  /** When the current member received the ticket. */
-  issuedAt: instantSchema,
+  /** When the current member received the ticket; `null` unless its order has been paid. */
+  issuedAt: makeNullable(instantSchema),
 });
 export type Ticket = z.infer<typeof ticketSchema>;
 export const ticketCollection = defineCollection('tickets', ticketSchema);

@@ -1,1 +1,6 @@
-export const admin = {};
+export const admin = {
+  title: 'Admin',
+  summary: 'Events, members and moderation',
+  queues: 'Waiting for you',
+  management: 'Manage',
+};

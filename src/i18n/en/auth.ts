@@ -1,1 +1,7 @@
-export const auth = { refusals: {} };
+export const auth = {
+  tagline: 'A members’ club\nfor women.',
+  email: 'Email',
+  password: 'Password',
+  signIn: 'Sign in',
+  refusals: { wrong_credentials: 'That email and password don’t match.' },
+};

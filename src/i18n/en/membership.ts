@@ -1,1 +1,11 @@
-export const membership = { refusals: {} };
+export const membership = {
+  waiting: {
+    title: 'Waiting for approval',
+    message: 'We’ll email you as soon as the club has read your application.',
+  },
+  suspended: {
+    title: 'Your membership is suspended',
+    message: 'If you think this is a mistake, write to {{email}}.',
+  },
+  refusals: {},
+};

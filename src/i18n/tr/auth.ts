@@ -1,3 +1,9 @@
 import type { Catalogue } from '../en';
 
-export const auth: Catalogue['auth'] = { refusals: {} };
+export const auth: Catalogue['auth'] = {
+  tagline: 'Kadınlara özel\nbir kulüp.',
+  email: 'E-posta',
+  password: 'Şifre',
+  signIn: 'Giriş yap',
+  refusals: { wrong_credentials: 'E-posta ya da şifre hatalı.' },
+};

@@ -1,3 +1,13 @@
 import type { Catalogue } from '../en';
 
-export const membership: Catalogue['membership'] = { refusals: {} };
+export const membership: Catalogue['membership'] = {
+  waiting: {
+    title: 'Onay bekleniyor',
+    message: 'Kulüp başvurunu inceler incelemez sana e-posta göndereceğiz.',
+  },
+  suspended: {
+    title: 'Üyeliğin askıya alındı',
+    message: 'Bir yanlışlık olduğunu düşünüyorsan {{email}} adresine yazabilirsin.',
+  },
+  refusals: {},
+};

@@ -3,6 +3,7 @@ import { authModule } from './auth';
 import { bookingModule } from './booking';
 import { chatModule } from './chat';
 import { checkInModule } from './checkIn';
+import { createCommunityModule } from './community';
 import { eventsModule } from './events';
 import { listingsModule } from './listings';
 import { mediaModule } from './media';
@@ -15,8 +16,8 @@ import { ticketingModule } from './ticketing';
 import { vipModule } from './vip';
 import { walletModule } from './wallet';
 
-/** Tabs and slot components appear in this order. */
-export const NAVIGATION_MODULES: readonly NavigationModule[] = [
+/** Slot components and Community segments appear in this order. */
+const FEATURE_MODULES = [
   eventsModule,
   walletModule,
   bookingModule,
@@ -32,4 +33,9 @@ export const NAVIGATION_MODULES: readonly NavigationModule[] = [
   moderationModule,
   rafflesModule,
   listingsModule,
+];
+
+export const NAVIGATION_MODULES: readonly NavigationModule[] = [
+  ...FEATURE_MODULES,
+  createCommunityModule(FEATURE_MODULES),
 ];

@@ -1,3 +1,5 @@
+import { WalletSync } from '@/features/tickets/components/WalletSync';
+
 import type { NavigationModule } from '../navigationModule';
 
-export const walletModule: NavigationModule = {};
+export const walletModule: NavigationModule = { slots: { memberOverlays: [() => WalletSync] } };

@@ -1,0 +1,3 @@
+export function getServedUrl(): URL {
+  return new URL(window.location.origin);
+}

@@ -1,0 +1,33 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { useMutation } from '@/hooks/useMutation';
+import { requestConfirmation } from '@/lib/overlays/confirmation';
+import { signOut } from '@/lib/session/sessionActions';
+
+export function SignOutButton(): ReactNode {
+  const { t } = useTranslation();
+  const { runMutation, isPending } = useMutation(
+    async () => {
+      const isConfirmed = await requestConfirmation({
+        title: t('profile.signOut.title'),
+        message: t('profile.signOut.message'),
+        confirmLabel: t('profile.signOut.action'),
+        isDestructive: true,
+      });
+      if (isConfirmed) await signOut();
+    },
+    { allowsOffline: true },
+  );
+  return (
+    <Button
+      label={t('profile.signOut.action')}
+      icon={LogOut}
+      variant="secondary"
+      isLoading={isPending}
+      onPress={runMutation}
+    />
+  );
+}

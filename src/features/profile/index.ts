@@ -1,0 +1,2 @@
+export { LanguageRow } from './components/LanguageRow';
+export { SignOutButton } from './components/SignOutButton';

@@ -1,0 +1,7 @@
+export {
+  getWalletItems,
+  loadOlderTickets,
+  useHeldTickets,
+  useWallet,
+  type WalletItem,
+} from './store/walletStore';

@@ -1,0 +1,44 @@
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { create } from 'zustand';
+
+import type { Unsubscribe } from './backend/backend';
+import { runInBackground } from './logging';
+import { getServices } from './services';
+
+interface ConnectionState {
+  hasNetwork: boolean;
+  /** False while Firestore cannot reach the server, as on a Wi-Fi network without internet. */
+  isServerReachable: boolean;
+}
+
+export const useConnectionStore = create<ConnectionState>(() => ({
+  hasNetwork: true,
+  isServerReachable: true,
+}));
+
+function selectIsOffline({ hasNetwork, isServerReachable }: ConnectionState): boolean {
+  return !hasNetwork || !isServerReachable;
+}
+
+export function useIsOffline(): boolean {
+  return useConnectionStore(selectIsOffline);
+}
+
+export function isOffline(): boolean {
+  return selectIsOffline(useConnectionStore.getState());
+}
+
+export function retryConnection(): void {
+  runInBackground('Resetting the Firestore connection', getServices().backend.resetConnection());
+}
+
+function handleNetworkState({ isConnected = true }: NetworkState): void {
+  if (isConnected && !useConnectionStore.getState().hasNetwork) retryConnection();
+  useConnectionStore.setState({ hasNetwork: isConnected });
+}
+
+export function watchNetwork(): Unsubscribe {
+  const subscription = addNetworkStateListener(handleNetworkState);
+  runInBackground('Reading the network state', getNetworkStateAsync().then(handleNetworkState));
+  return () => subscription.remove();
+}

@@ -1,0 +1,1 @@
+export type BookingRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type CheckInRoutes = Record<never, never>;

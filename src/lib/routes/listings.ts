@@ -1,0 +1,1 @@
+export type ListingsRoutes = Record<never, never>;

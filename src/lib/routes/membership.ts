@@ -1,0 +1,5 @@
+export type MembershipRoutes = {
+  WaitingForApproval: undefined;
+  Suspended: undefined;
+  AdminHome: undefined;
+};

@@ -1,0 +1,1 @@
+export type ModerationRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type RafflesRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type TicketingRoutes = Record<never, never>;

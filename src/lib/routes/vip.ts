@@ -1,0 +1,1 @@
+export type VipRoutes = Record<never, never>;

@@ -1,0 +1,11 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+export function InputProviders({ children }: PropsWithChildren): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>{children}</KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import type { ScrollViewProps, ViewProps } from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+/** Leaves room for the error text below the focused field. */
+const FOCUSED_FIELD_OFFSET = 56;
+
+/** Scrolls the focused field clear of the keyboard. */
+export function KeyboardScrollView(props: ScrollViewProps): ReactNode {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={FOCUSED_FIELD_OFFSET}
+      keyboardDismissMode="interactive"
+      {...props}
+    />
+  );
+}
+
+/** Shrinks by the keyboard's height. Its bottom edge must be the window's. */
+export function KeyboardInsetView(props: ViewProps): ReactNode {
+  return <KeyboardAvoidingView behavior="padding" automaticOffset {...props} />;
+}
