@@ -21,8 +21,8 @@ const PERMISSION_TEXTS = {
 };
 
 export function createAppConfig(assetDirectory: string): ExpoConfig {
-  const { APPLICATION_ID: applicationId = 'club.mimoza.app', EXPO_PUBLIC_LINK_ORIGIN: linkOrigin } =
-    process.env;
+  const applicationId = process.env.APPLICATION_ID ?? 'club.mimoza.app';
+  const linkOrigin = process.env.EXPO_PUBLIC_LINK_ORIGIN;
   const linkHosts = linkOrigin ? [new URL(linkOrigin).host] : [];
 
   return {

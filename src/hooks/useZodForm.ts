@@ -49,16 +49,14 @@ export function useFormSubmit<Input extends FieldValues, Output, Arguments exten
   form: UseFormReturn<Input, unknown, Output>,
   action: (values: Output, ...args: Arguments) => Promise<unknown>,
 ): Mutation<Arguments> {
-  return useMutation(
-    (...args: Arguments) =>
-      form.handleSubmit(
-        (values) => action(values, ...args),
-        () => {
-          // In a long form the invalid field can be out of view.
-          if (Object.keys(form.getValues()).length > MAX_VISIBLE_FIELD_COUNT)
-            throw new RefusalError('invalid_input');
-        },
-      )(),
-    { errorDisplay: 'inline' },
-  );
+  async function submitForm(...args: Arguments): Promise<void> {
+    let needsSummary = false;
+    await form.handleSubmit(
+      (values) => action(values, ...args),
+      // In a long form the invalid field can be out of view.
+      () => (needsSummary = Object.keys(form.getValues()).length > MAX_VISIBLE_FIELD_COUNT),
+    )();
+    if (needsSummary) throw new RefusalError('invalid_input');
+  }
+  return useMutation(submitForm, { errorDisplay: 'inline' });
 }

@@ -26,7 +26,7 @@ export function AppShell(): ReactNode {
       {renderSlot('appOverlays', {})}
       {content}
       <ConfirmationHost />
-      <SheetHost key={sessionKey} />
+      <SheetHost />
     </MemberContext>
   );
 }

@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
@@ -23,6 +23,7 @@ import type { ScreenProps } from '@/lib/routes';
 import { openScreen } from '@/lib/routes/navigation';
 import type { RenderSlot } from '@/lib/routes/slots';
 import { useMember } from '@/lib/session/sessionStore';
+import { KeyboardScrollView } from '@/platform/keyboard';
 import type { ClubEvent } from '@domain/events/event';
 
 import { EventLoader } from '../components/EventLoader';
@@ -51,7 +52,7 @@ function EventDetail({ event, renderSlot }: { event: ClubEvent; renderSlot: Rend
           {renderSlot('eventHeaderActions', { event })}
         </Row>
       </Row>
-      <ScrollView>
+      <KeyboardScrollView>
         <CoverArt
           seed={event.id}
           imageUrl={event.coverUrl}
@@ -86,7 +87,7 @@ function EventDetail({ event, renderSlot }: { event: ClubEvent; renderSlot: Rend
           )}
           {renderSlot('eventSections', { event })}
         </Column>
-      </ScrollView>
+      </KeyboardScrollView>
       <OfflineBanner />
       {renderSlot('eventFooter', { event })}
     </View>
