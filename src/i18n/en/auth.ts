@@ -3,5 +3,8 @@ export const auth = {
   email: 'Email',
   password: 'Password',
   signIn: 'Sign in',
-  refusals: { wrong_credentials: 'That email and password don’t match.' },
+  refusals: {
+    wrong_credentials: 'That email and password don’t match.',
+    recent_sign_in_required: 'Confirm it’s you to continue.',
+  },
 };

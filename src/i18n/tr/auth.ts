@@ -5,5 +5,8 @@ export const auth: Catalogue['auth'] = {
   email: 'E-posta',
   password: 'Şifre',
   signIn: 'Giriş yap',
-  refusals: { wrong_credentials: 'E-posta ya da şifre hatalı.' },
+  refusals: {
+    wrong_credentials: 'E-posta ya da şifre hatalı.',
+    recent_sign_in_required: 'Devam etmek için kimliğini doğrula.',
+  },
 };

@@ -1,3 +1,4 @@
 export type AuthRoutes = {
   Welcome: undefined;
+  SignUp: undefined;
 };

@@ -1,3 +1,5 @@
 import type { ServerFeature } from '@server/lib/feature';
 
+export { requireRecentSignIn } from './requireRecentSignIn';
+
 export const authFeature: ServerFeature = {};
