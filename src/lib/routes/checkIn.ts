@@ -1,1 +1,6 @@
-export type CheckInRoutes = Record<never, never>;
+export type CheckInRoutes = {
+  EventDashboard: { eventId: string };
+  DoorScanner: { eventId: string };
+  GuestList: { eventId: string };
+  ScanLog: { eventId: string; filter?: string };
+};
