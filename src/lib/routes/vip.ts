@@ -1,1 +1,3 @@
-export type VipRoutes = Record<never, never>;
+export type VipRoutes = {
+  VipUpgrade: undefined;
+};

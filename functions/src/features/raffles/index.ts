@@ -1,3 +1,5 @@
 import type { ServerFeature } from '@server/lib/feature';
 
+export { prepareWelcomeEntry } from './prepareWelcomeEntry';
+
 export const rafflesFeature: ServerFeature = {};
