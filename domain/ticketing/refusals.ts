@@ -1,3 +1,29 @@
 import type { RefusalCodes } from '../callable';
 
-export const ticketingRefusals = {} as const satisfies RefusalCodes;
+export const ticketingRefusals = {
+  sold_out: 'failed-precondition',
+  seats_reserved: 'failed-precondition',
+  not_enough_seats: 'failed-precondition',
+  event_not_free: 'failed-precondition',
+  event_not_paid: 'failed-precondition',
+  price_changed: 'failed-precondition',
+  payments_unavailable: 'failed-precondition',
+  checkout_failed: 'failed-precondition',
+  unpaid_order_exists: 'failed-precondition',
+  order_not_found: 'not-found',
+  order_already_paid: 'failed-precondition',
+  order_not_paid: 'failed-precondition',
+  seats_available: 'failed-precondition',
+  already_attending: 'failed-precondition',
+  waitlist_closed: 'failed-precondition',
+  ticket_not_held: 'permission-denied',
+  ticket_already_used: 'failed-precondition',
+  ticket_not_valid: 'failed-precondition',
+  not_a_guest_ticket: 'failed-precondition',
+  transfer_to_self: 'invalid-argument',
+  transfer_limit_reached: 'failed-precondition',
+  recipient_not_active: 'failed-precondition',
+  recipient_not_vip: 'failed-precondition',
+  recipient_already_attending: 'failed-precondition',
+  no_ticket_holders: 'failed-precondition',
+} as const satisfies RefusalCodes;

@@ -5,6 +5,8 @@ import { idSchema, instantSchema, makeNullable } from '../fields';
 
 export const QR_TOKEN_LENGTH = 32;
 export const TICKET_REFERENCE_LENGTH = 6;
+/** Bounds `revokedQrTokens`. */
+export const MAX_TRANSFER_COUNT = 10;
 
 export const ticketStatusSchema = z.enum(['pending_payment', 'valid', 'checked_in', 'cancelled', 'refunded']);
 export type TicketStatus = z.infer<typeof ticketStatusSchema>;
@@ -15,6 +17,10 @@ export const ticketSchema = z.object({
   memberId: idSchema,
   kind: z.enum(['rsvp', 'paid']),
   qrToken: z.string(),
+  /** The tokens that transfers replaced, oldest first. */
+  revokedQrTokens: z.array(z.string()).default([]),
+  /** The sender of the last transfer, whose repeated request is a no-op. */
+  transferredBy: makeNullable(idSchema),
   status: ticketStatusSchema,
   orderId: makeNullable(idSchema),
   checkedInAt: makeNullable(instantSchema),

@@ -1,3 +1,31 @@
 import type { Catalogue } from '../en';
 
-export const ticketing: Catalogue['ticketing'] = { refusals: {} };
+export const ticketing: Catalogue['ticketing'] = {
+  refusals: {
+    sold_out: 'Bu etkinlikte yer kalmadı.',
+    seats_reserved: 'Kalan yerler başka üyeler için ayrıldı. Yeniden açılabilir.',
+    not_enough_seats: 'O kadar yer yok. Şu an en fazla {{available}} bilet alabilirsin.',
+    event_not_free: 'Bu etkinlik için bilet alman gerekiyor.',
+    event_not_paid: 'Bu etkinlik ücretsiz. Yer ayırtman yeterli.',
+    price_changed: 'Fiyat az önce değişti. Yeni tutarı kontrol edip tekrar dene.',
+    payments_unavailable: 'Bilet satışı henüz açılmadı.',
+    checkout_failed: 'Ödeme sayfası açılamadı. Senden ücret alınmadı. Lütfen tekrar dene.',
+    unpaid_order_exists: 'Bu etkinlik için ödenmemiş bir siparişin var. Önce onu öde ya da iptal et.',
+    order_not_found: 'Bu siparişi bulamadık.',
+    order_already_paid: 'Bu sipariş zaten ödendi.',
+    order_not_paid: 'Bu sipariş ödenmediği için iade edilecek bir tutar yok.',
+    seats_available: 'Az önce yer açıldı, hemen ayırtabilirsin.',
+    already_attending: 'Bu etkinlik için zaten biletin var.',
+    waitlist_closed: 'Etkinlik başladığı için bekleme listesi kapandı.',
+    ticket_not_held: 'Bu bilet artık cüzdanında değil.',
+    ticket_already_used: 'Bu biletle zaten giriş yapıldı.',
+    ticket_not_valid: 'Bu bilet artık geçerli değil.',
+    not_a_guest_ticket: 'Yalnızca misafir biletindeki ad değiştirilebilir.',
+    transfer_to_self: 'Bu bilet zaten senin. Başka bir üye seç.',
+    transfer_limit_reached: 'Bir bilet en fazla {{maximum}} kez devredilebilir.',
+    recipient_not_active: 'Üyeliği aktif olmadığı için ona bilet devredemezsin.',
+    recipient_not_vip: 'Bu bilet yalnızca bir VIP üyeye devredilebilir.',
+    recipient_already_attending: 'Bu üye etkinlikte zaten yer ayırtmış.',
+    no_ticket_holders: 'Bu etkinlik için henüz kimsenin bileti yok.',
+  },
+};

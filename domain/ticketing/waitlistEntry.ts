@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { defineCollection } from '../collection';
+import { idSchema, instantSchema, makeNullable } from '../fields';
+import { HOUR_MS } from '../time/durations';
+
+export const WAITLIST_OFFER_DURATION_MS = 12 * HOUR_MS;
+
+/** Deleted when the member leaves, takes a seat or lets her offer expire. */
+export const waitlistEntrySchema = z.object({
+  id: idSchema,
+  memberId: idSchema,
+  eventId: idSchema,
+  /** `offered`: one seat is held for her until `offerExpiresAt`. */
+  status: z.enum(['waiting', 'offered']),
+  offerExpiresAt: makeNullable(instantSchema),
+  /** Orders an event's entries by arrival. Values are increasing but not consecutive. */
+  sequenceNumber: z.number().int(),
+  createdAt: instantSchema,
+});
+export type WaitlistEntry = z.infer<typeof waitlistEntrySchema>;
+export const waitlistEntryCollection = defineCollection('waitlistEntries', waitlistEntrySchema);
+
+export function isOfferOpen(entry: WaitlistEntry, now: Date): boolean {
+  return entry.offerExpiresAt !== null && entry.offerExpiresAt > now;
+}
