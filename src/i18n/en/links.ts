@@ -1,1 +1,1 @@
-export const links = {};
+export const links = { linkCopied: 'Link copied' };

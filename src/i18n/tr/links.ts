@@ -1,3 +1,3 @@
 import type { Catalogue } from '../en';
 
-export const links: Catalogue['links'] = {};
+export const links: Catalogue['links'] = { linkCopied: 'Bağlantı kopyalandı' };

@@ -1,0 +1,2 @@
+export { openLegalPage } from './core/openLegalPage';
+export { pendingInvitation } from './store/pendingInvitation';

@@ -1,0 +1,22 @@
+import { setStringAsync } from 'expo-clipboard';
+import { t } from 'i18next';
+import { Platform, Share } from 'react-native';
+
+import { showToast } from '@/lib/overlays/toast';
+import { runSystemPrompt } from '@/lib/systemPrompt';
+
+export async function copyText(text: string): Promise<void> {
+  const isCopied = await setStringAsync(text);
+  if (!isCopied) throw new Error('The clipboard rejected the write.');
+}
+
+/** Opens the share sheet. A browser copies the link instead, and says so. */
+export async function shareLink({ message, url }: { message: string; url: string }): Promise<void> {
+  if (Platform.OS === 'web') {
+    await copyText(url);
+    showToast(t('links.linkCopied'));
+    return;
+  }
+  // Android ignores `url`, so the link travels in the message.
+  await runSystemPrompt(() => Share.share({ message: `${message}\n${url}` }));
+}
