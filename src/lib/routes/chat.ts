@@ -1,1 +1,6 @@
-export type ChatRoutes = Record<never, never>;
+export type ChatRoutes = {
+  Thread: { conversationId: string };
+  NewConversation: undefined;
+  ConversationDetails: { conversationId: string };
+  AddGroupMembers: { conversationId: string };
+};

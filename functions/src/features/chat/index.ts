@@ -1,3 +1,5 @@
 import type { ServerFeature } from '@server/lib/feature';
 
+export { removeMessage } from './removeMessages';
+
 export const chatFeature: ServerFeature = {};
