@@ -1,1 +1,31 @@
-export const wallet = {};
+export const wallet = {
+  ticket: 'Ticket',
+  offline: 'your tickets still work',
+  qrLabel: 'QR code for {{title}}',
+  days: { today: 'Today', tonight: 'Tonight', tomorrow: 'Tomorrow' },
+  position: '{{position}} of {{total}}',
+  holder: 'Holder',
+  unnamedGuest: 'Your guest',
+  reference: 'Reference',
+  previous: 'Previous ticket',
+  next: 'Next ticket',
+  manage: 'Manage',
+  viewEvent: 'View event',
+  history: 'Past and cancelled',
+  checkedInAt: 'Checked in at {{time}}',
+  refundNotice: 'The price goes back to the buyer’s original payment method.',
+  changes: { timeChangedAt: 'Time changed', venueChangedAt: 'Venue changed: {{venue}}' },
+  outcomes: {
+    checkedIn: 'Checked in',
+    attended: 'Attended',
+    unused: 'Not used',
+    refunded: 'Refunded',
+    cancelled: 'Cancelled',
+    eventCancelled: 'Event cancelled',
+  },
+  empty: {
+    title: 'No tickets yet',
+    message: 'RSVP or buy a ticket and its QR code waits here, even without a signal.',
+  },
+  notFound: { title: 'Ticket not found', message: 'It is no longer in your Wallet.' },
+};

@@ -14,6 +14,7 @@ import type { RafflesRoutes } from './raffles';
 import type { RenderSlot } from './slots';
 import type { TicketingRoutes } from './ticketing';
 import type { VipRoutes } from './vip';
+import type { WalletRoutes } from './wallet';
 
 export const TAB_NAMES = ['Events', 'Wallet', 'Chat', 'Community', 'Profile'] as const;
 
@@ -40,7 +41,8 @@ export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined }
   NotificationsRoutes &
   RafflesRoutes &
   TicketingRoutes &
-  VipRoutes;
+  VipRoutes &
+  WalletRoutes;
 
 export type RouteName = keyof StackParams | keyof TabParams;
 

@@ -20,6 +20,7 @@ export interface SlotProps {
   eventSections: { event: ClubEvent };
   eventFooter: { event: ClubEvent };
   dashboardSections: { event: ClubEvent };
+  walletSections: NoProps;
   ticketRows: { ticket: Ticket; event: ClubEvent; onDone: () => void };
   profileSections: NoProps;
   /** Shown on Profile and, to a pending member, on the waiting screen. */

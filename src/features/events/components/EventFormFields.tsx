@@ -13,6 +13,7 @@ import {
 } from '@/components/form/FormFields';
 import { layoutStyles, Row } from '@/components/Layout';
 import { Section } from '@/components/Section';
+import { DirectionsButton } from '@/features/directions';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatCoordinates, parseCoordinates } from '@domain/events/coordinates';
 import type { EventFormOutput, EventFormValues } from '@domain/events/eventForm';
@@ -50,7 +51,8 @@ export function ScheduleFields({ control }: FieldsProps): ReactNode {
 
 export function VenueFields({ control }: FieldsProps): ReactNode {
   const { t } = useTranslation();
-  const coordinates = parseCoordinates(useWatch({ control, name: 'location' }));
+  const [venueName, address, location] = useWatch({ control, name: ['venueName', 'address', 'location'] });
+  const coordinates = parseCoordinates(location);
   return (
     <Section title={t('events.form.venue')}>
       <FormTextField
@@ -77,6 +79,9 @@ export function VenueFields({ control }: FieldsProps): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
       />
+      {coordinates && (
+        <DirectionsButton label={t('directions.test')} venue={{ ...coordinates, venueName, address }} />
+      )}
     </Section>
   );
 }

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadPlaceholder } from '@/components/LoadPlaceholder';
 import { ScrollContent, StackScreen } from '@/components/Screen';
+import { useWallet } from '@/features/tickets';
 import { useCachedDocument } from '@/hooks/useCachedDocument';
 import { openTab } from '@/lib/routes/navigation';
 import { eventCollection, type ClubEvent } from '@domain/events/event';
@@ -20,7 +21,9 @@ export function EventLoader({
 }): ReactNode {
   const { t } = useTranslation();
   const result = useCachedDocument(eventCollection, eventId);
-  if (result.value) return children(result.value);
+  const walletEvent = useWallet().items.find((item) => item.event.id === eventId)?.event;
+  const event = result.isLive ? result.value : (walletEvent ?? result.value);
+  if (event) return children(event);
   return (
     <StackScreen title={t('events.detail.title')}>
       <ScrollContent>

@@ -31,7 +31,7 @@ function AdminEventCard({ event }: { event: ClubEvent }): ReactNode {
   function openEvent(): void {
     cacheDocument(eventCollection, event.id, event);
     if (event.status === 'draft') openScreen('EventForm', { eventId: event.id });
-    else openScreen('EventDetail', { eventId: event.id });
+    else openScreen('EventDashboard', { eventId: event.id });
   }
 
   return (

@@ -18,13 +18,16 @@ import { Notice } from '@/components/Notice';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Section } from '@/components/Section';
 import { sizes, spacing } from '@/constants/theme';
+import { CalendarButton } from '@/features/calendar';
+import { DirectionsButton } from '@/features/directions';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ScreenProps } from '@/lib/routes';
 import { openScreen } from '@/lib/routes/navigation';
 import type { RenderSlot } from '@/lib/routes/slots';
 import { useMember } from '@/lib/session/sessionStore';
 import { KeyboardScrollView } from '@/platform/keyboard';
-import type { ClubEvent } from '@domain/events/event';
+import { hasEventEnded, type ClubEvent } from '@domain/events/event';
 
 import { EventLoader } from '../components/EventLoader';
 import { useEventText } from '../core/useEventText';
@@ -34,6 +37,7 @@ function EventDetail({ event, renderSlot }: { event: ClubEvent; renderSlot: Rend
   const { formatDate } = useFormatters();
   const { timeRange } = useEventText(event);
   const { top } = useSafeAreaInsets();
+  const isUpcoming = !hasEventEnded(event, useCurrentTime()) && event.status !== 'cancelled';
   const canEdit = useMember().role === 'admin' && event.status !== 'cancelled';
 
   return (
@@ -78,6 +82,10 @@ function EventDetail({ event, renderSlot }: { event: ClubEvent; renderSlot: Rend
             />
             <ListRow icon={MapPin} title={event.venueName} subtitle={event.address} />
           </RowGroup>
+          <Row isWrapping>
+            {isUpcoming && <CalendarButton event={event} style={layoutStyles.grow} />}
+            <DirectionsButton venue={event} style={layoutStyles.grow} />
+          </Row>
           {event.description !== '' && (
             <Section title={t('events.detail.about')}>
               <AppText color="textSecondary" selectable>

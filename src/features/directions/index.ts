@@ -1,0 +1,1 @@
+export { DirectionsButton } from './components/DirectionsButton';

@@ -1,0 +1,28 @@
+import TicketIcon from 'lucide-react-native/icons/ticket';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/Badge';
+import { ListRow } from '@/components/ListRow';
+import type { WalletItem } from '@/features/tickets';
+import { useFormatters } from '@/hooks/useFormatters';
+import { openScreen } from '@/lib/routes/navigation';
+
+import { getTicketOutcome, OUTCOME_TONES } from '../core/ticketOutcome';
+
+export function HistoryRow({ item, now }: { item: WalletItem; now: Date }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { ticket, event } = item;
+  const outcome = getTicketOutcome(item, now);
+  return (
+    <ListRow
+      icon={TicketIcon}
+      title={event.title}
+      subtitle={formatDate(event.startsAt, 'dateWithYear', event.timeZone)}
+      trailing={<Badge label={t(`wallet.outcomes.${outcome}`)} tone={OUTCOME_TONES[outcome]} />}
+      hasChevron={false}
+      onPress={() => openScreen('TicketDetail', { ticketId: ticket.id })}
+    />
+  );
+}
