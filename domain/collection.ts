@@ -7,6 +7,8 @@ export interface StoredDocument {
 export interface CollectionDefinition<Model extends StoredDocument> {
   path: string;
   schema: z.ZodType<Model>;
+  /** A query then spans every collection whose id is `path`. */
+  isGroup?: boolean;
 }
 
 export function defineCollection<Model extends StoredDocument>(

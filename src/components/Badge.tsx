@@ -10,6 +10,7 @@ import { Icon, type IconComponent } from './Icon';
 import { layoutStyles, Row } from './Layout';
 
 const MAX_DISPLAYED_COUNT = 99;
+const COUNT_COLORS = { error: colors.error, gold: colors.accent, neutral: colors.textMuted };
 
 /** In a column, wrap it in a `Row` so that it keeps its own width. */
 export function Badge({
@@ -37,17 +38,21 @@ export function VipBadge(): ReactNode {
   return <Badge label={t('common.vip')} tone="gold" icon={Crown} />;
 }
 
+interface CountBadgeProps {
+  count: number;
+  maxCount?: number;
+  tone?: keyof typeof COUNT_COLORS;
+}
+
 /** Renders nothing for zero. */
 export function CountBadge({
   count,
   maxCount = MAX_DISPLAYED_COUNT,
-}: {
-  count: number;
-  maxCount?: number;
-}): ReactNode {
+  tone = 'error',
+}: CountBadgeProps): ReactNode {
   if (count === 0) return null;
   return (
-    <View style={styles.count}>
+    <View style={[styles.count, { backgroundColor: COUNT_COLORS[tone] }]}>
       <AppText variant="smallStrong" color="onAccent" maxFontSizeMultiplier={1.2}>
         {count > maxCount ? `${maxCount}+` : count}
       </AppText>
@@ -68,6 +73,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 5,
     paddingVertical: 1,
     borderRadius: radii.pill,
-    backgroundColor: colors.error,
   },
 });

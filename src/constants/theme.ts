@@ -7,6 +7,7 @@ export const colors = {
   accentSurface: '#1C190D',
   accentTile: '#292412',
   accentBorder: '#6F5D21',
+  accentDim: '#A88B2D',
   accentPale: '#F3E2A0',
   onAccent: '#0A0A0A',
   avatar: '#21113A',

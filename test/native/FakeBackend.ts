@@ -171,7 +171,9 @@ export class FakeBackend implements Backend {
         )
         .find(Boolean) ?? 0;
     return [...this.documents]
-      .flatMap(([path, document]) => (path === `${collection.path}/${document.id}` ? [document] : []))
+      .flatMap(([path, document]) =>
+        `/${path}`.endsWith(`/${collection.path}/${document.id}`) ? [document] : [],
+      )
       .filter((document) =>
         filters.every(([field, operator, operand]) =>
           OPERATORS[operator]!(readField(document, field), operand),

@@ -2,6 +2,7 @@ import type {
   CollectionReference,
   DocumentReference,
   Firestore,
+  FirestoreDataConverter,
   Query,
   QueryDocumentSnapshot,
   QuerySnapshot,
@@ -12,15 +13,21 @@ import { ZodError } from 'zod';
 
 import type { CollectionDefinition, QuerySpec, StoredDocument } from '@domain/collection';
 
+function createConverter<Model extends StoredDocument>({
+  schema,
+}: CollectionDefinition<Model>): FirestoreDataConverter<Model, Model> {
+  return {
+    toFirestore: <Data>(model: Data): Data => model,
+    fromFirestore: (snapshot) => schema.parse({ ...snapshot.data(), id: snapshot.id }),
+  };
+}
+
 /** A typed collection whose snapshots are parsed by the definition's schema. */
 export function getCollection<Model extends StoredDocument>(
   firestore: Firestore,
-  { path, schema }: CollectionDefinition<Model>,
+  collection: CollectionDefinition<Model>,
 ): CollectionReference<Model, Model> {
-  return firestore.collection(path).withConverter<Model, Model>({
-    toFirestore: <Data>(model: Data): Data => model,
-    fromFirestore: (snapshot) => schema.parse({ ...snapshot.data(), id: snapshot.id }),
-  });
+  return firestore.collection(collection.path).withConverter(createConverter(collection));
 }
 
 export function getReference<Model extends StoredDocument>(
@@ -35,7 +42,9 @@ function createUnlimitedQuery<Model extends StoredDocument>(
   firestore: Firestore,
   { collection, filters = [], orderBy = [], startAfter }: QuerySpec<Model>,
 ): Query<Model, Model> {
-  let query: Query<Model, Model> = getCollection(firestore, collection);
+  let query: Query<Model, Model> = collection.isGroup
+    ? firestore.collectionGroup(collection.path).withConverter(createConverter(collection))
+    : getCollection(firestore, collection);
   for (const [field, operator, value] of filters) query = query.where(field, operator, value);
   for (const [field, direction] of orderBy) query = query.orderBy(field, direction);
   return startAfter === undefined ? query : query.startAfter(...startAfter);

@@ -7,6 +7,7 @@ import {
 import {
   addDoc,
   collection,
+  collectionGroup,
   disableNetwork,
   doc,
   enableNetwork,
@@ -35,7 +36,7 @@ const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 function createQuery<Model extends StoredDocument>(firestore: Firestore, spec: QuerySpec<Model>): Query {
   return query(
-    collection(firestore, spec.collection.path),
+    (spec.collection.isGroup ? collectionGroup : collection)(firestore, spec.collection.path),
     ...(spec.filters ?? []).map((filter) => where(...filter)),
     ...(spec.orderBy ?? []).map((ordering) => orderBy(...ordering)),
     ...(spec.startAfter === undefined ? [] : [startAfter(...spec.startAfter)]),
