@@ -1,3 +1,10 @@
 import type { RefusalCodes } from '../callable';
 
-export const moderationRefusals = {} as const satisfies RefusalCodes;
+export const moderationRefusals = {
+  self_block: 'invalid-argument',
+  self_report: 'invalid-argument',
+  block_limit_reached: 'failed-precondition',
+  report_target_not_found: 'not-found',
+  report_not_found: 'not-found',
+  report_already_resolved: 'failed-precondition',
+} as const satisfies RefusalCodes;
