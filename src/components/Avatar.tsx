@@ -5,6 +5,7 @@ import { colors, radii } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { AppText } from './AppText';
+import { MediaImage } from './MediaImage';
 
 interface AvatarProps {
   name: string;
@@ -12,7 +13,7 @@ interface AvatarProps {
   size?: number;
 }
 
-export function Avatar({ name, size = 36 }: AvatarProps): ReactNode {
+export function Avatar({ name, photoUrl, size = 36 }: AvatarProps): ReactNode {
   const { formatUpperCase } = useFormatters();
   const [initial = ''] = name;
   return (
@@ -25,6 +26,7 @@ export function Avatar({ name, size = 36 }: AvatarProps): ReactNode {
       >
         {formatUpperCase(initial)}
       </AppText>
+      {photoUrl && <MediaImage url={photoUrl} isOverlay />}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors } from '@/constants/theme';
 
 import { CoverPattern, type CoverPatternProps } from './CoverPattern';
+import { MediaImage } from './MediaImage';
 
 const FADE_COLORS = {
   scrim: [colors.backgroundClear, colors.scrim],
@@ -18,10 +19,11 @@ interface CoverArtProps extends CoverPatternProps, Pick<ViewProps, 'style' | 'ch
 }
 
 /** A container whose background is an uploaded image, or else a pattern drawn from `seed`. */
-export function CoverArt({ seed, isBranded, fade, style, children }: CoverArtProps): ReactNode {
+export function CoverArt({ seed, isBranded, imageUrl, fade, style, children }: CoverArtProps): ReactNode {
   return (
     <View style={[styles.container, style]}>
       <CoverPattern seed={seed} isBranded={isBranded} />
+      {imageUrl && <MediaImage url={imageUrl} isOverlay />}
       {fade && (
         <LinearGradient colors={FADE_COLORS[fade]} locations={[0.2, 0.95]} style={StyleSheet.absoluteFill} />
       )}

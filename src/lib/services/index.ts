@@ -1,6 +1,7 @@
 import type { Backend } from '../backend/backend';
 import type { Billing } from './billing';
 import type { Biometrics } from './biometrics';
+import type { MediaStore } from './mediaStore';
 
 export interface AppSettings {
   /** Origin of shared links and legal pages. */
@@ -16,6 +17,7 @@ export interface AppServices {
   backend: Backend;
   biometrics: Biometrics;
   billing: Billing | null;
+  mediaStore: MediaStore;
 }
 
 let services: AppServices | null = null;
