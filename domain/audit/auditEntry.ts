@@ -16,6 +16,7 @@ export const auditEntrySchema = z.object({
     'member_declined',
     'member_suspended',
     'member_reinstated',
+    'member_deleted',
     'admin_granted',
     'admin_removed',
     'raffle_saved',

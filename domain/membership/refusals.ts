@@ -1,3 +1,6 @@
 import type { RefusalCodes } from '../callable';
 
-export const membershipRefusals = {} as const satisfies RefusalCodes;
+export const membershipRefusals = {
+  last_admin: 'failed-precondition',
+  admin_must_be_active: 'failed-precondition',
+} as const satisfies RefusalCodes;

@@ -1,3 +1,4 @@
+import { createAccountFeature } from './features/account';
 import { authFeature } from './features/auth';
 import { capabilitiesFeature } from './features/capabilities';
 import { chatFeature } from './features/chat';
@@ -22,7 +23,7 @@ import { vipFeature } from './features/vip';
 import { waitlistFeature } from './features/waitlist';
 import type { ServerFeature } from './lib/feature';
 
-export const SERVER_FEATURES: readonly ServerFeature[] = [
+const PRODUCT_FEATURES: readonly ServerFeature[] = [
   authFeature,
   capabilitiesFeature,
   chatFeature,
@@ -45,4 +46,9 @@ export const SERVER_FEATURES: readonly ServerFeature[] = [
   transfersFeature,
   vipFeature,
   waitlistFeature,
+];
+
+export const SERVER_FEATURES: readonly ServerFeature[] = [
+  ...PRODUCT_FEATURES,
+  createAccountFeature(PRODUCT_FEATURES),
 ];

@@ -7,5 +7,8 @@ export const membership = {
     title: 'Your membership is suspended',
     message: 'If you think this is a mistake, write to {{email}}.',
   },
-  refusals: {},
+  refusals: {
+    last_admin: 'The club needs at least one admin. Make another member an admin first.',
+    admin_must_be_active: 'Only an active member can become an admin.',
+  },
 };

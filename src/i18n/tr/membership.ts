@@ -9,5 +9,8 @@ export const membership: Catalogue['membership'] = {
     title: 'Üyeliğin askıya alındı',
     message: 'Bir yanlışlık olduğunu düşünüyorsan {{email}} adresine yazabilirsin.',
   },
-  refusals: {},
+  refusals: {
+    last_admin: 'Kulübün en az bir yöneticisi olmalı. Önce başka bir üyeyi yönetici yap.',
+    admin_must_be_active: 'Yalnızca aktif üyeler yönetici olabilir.',
+  },
 };
