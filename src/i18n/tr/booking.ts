@@ -1,3 +1,108 @@
 import type { Catalogue } from '../en';
 
-export const booking: Catalogue['booking'] = {};
+export const booking: Catalogue['booking'] = {
+  rsvp: 'Yer ayırt',
+  rsvpDone: 'Biletin cüzdanında',
+  buy: 'Bilet al',
+  buyMore: 'Ek bilet al',
+  upgrade: 'VIP ol',
+  viewTickets_one: 'Bileti gör',
+  viewTickets_other: 'Biletleri gör',
+  seatsLeft: 'Kalan yer: {{remaining, number}} / {{capacity, number}}',
+  pending: 'Henüz kesinleşmeyenler',
+  closed: {
+    draft: 'Bu bir taslak. Üyeler henüz göremiyor.',
+    cancelled: 'Kayıtlar kapandı.',
+    ended: 'Bu etkinlik sona erdi.',
+  },
+  cancelRsvp: {
+    action: 'Kaydı iptal et',
+    title: 'Kaydın iptal edilsin mi?',
+    message: 'QR kodun geçersiz olur ve yerin başka bir üyeye açılır.',
+    keep: 'Yerim kalsın',
+    done: 'Kaydın iptal edildi',
+  },
+  checkout: {
+    title: 'Bilet al',
+    tickets: 'Bilet sayısı',
+    unitPrice: 'Tanesi {{price}} · en fazla {{maximum}}',
+    fewer: 'Bir bilet azalt',
+    more: 'Bir bilet ekle',
+    guestName_one: 'Misafirinin adı (isteğe bağlı)',
+    guestName_other: '{{position}}. misafirin adı (isteğe bağlı)',
+    total: 'Toplam',
+    holdNotice: 'Sen öderken yerlerini 30 dakika boyunca tutuyoruz.',
+    submit: 'Ödemeye geç',
+    unavailable: {
+      title: 'Bilet satışı henüz açılmadı',
+      message: 'Kulüp şimdilik uygulamadan ödeme alamıyor. Ücret alınmadı, yer de ayrılmadı.',
+    },
+  },
+  order: {
+    title: 'Siparişin',
+    paymentTitle: 'Ödeme',
+    countdown: 'Ödeme için kalan süre {{time}}',
+    open: 'Siparişe dön',
+    resume: 'Ödemeye devam et',
+    openWallet: 'Cüzdanı aç',
+    pageError: 'Ödeme sayfası açılamadı. Yerlerin hâlâ sana ayrılmış durumda.',
+    pending: {
+      title: 'Ödeme bekleniyor',
+      message: 'Az önce ödediysen bankan onaylar onaylamaz bu sayfa güncellenecek.',
+    },
+    paid: {
+      title: 'Ödendi',
+      message_one: '{{amount}} tutarındaki ödemeni aldık. Biletin cüzdanında.',
+      message_other: '{{amount}} tutarındaki ödemeni aldık. {{count}} biletin cüzdanında.',
+    },
+    failed: {
+      title: 'Ödeme tamamlanmadı',
+      reasons: {
+        declined: 'Ödeme reddedildi ve yerlerin yeniden satışa açıldı. Senden ücret alınmadı.',
+        expired:
+          '30 dakikalık süre doldu. Ödemen sonradan ulaşırsa biletlerini ya da paranın tamamını alırsın.',
+        cancelled: 'Siparişi iptal ettin; yerler yeniden satışa açıldı.',
+        event_cancelled: 'Etkinlik, sen ödemeden önce iptal edildi.',
+        processor_error: 'Ödeme sayfası açılamadı. Senden ücret alınmadı.',
+      },
+    },
+    refund: {
+      queued: 'İaden yolda',
+      done: 'İade edildi',
+      message: 'Bu siparişin geçerli bileti yok. {{amount}} ödeme yöntemine iade edilir.',
+    },
+    cancel: {
+      action: 'Siparişi iptal et',
+      title: 'Sipariş iptal edilsin mi?',
+      message: 'Yerlerin yeniden satışa açılır. Ödeme yaptıysan tamamı iade edilir.',
+      keep: 'Siparişim kalsın',
+    },
+  },
+  waitlist: {
+    join: 'Bekleme listesine katıl',
+    waiting: 'Bekleme listesindesin. Yer açılınca haber vereceğiz.',
+    position: 'Bekleme listesinde {{position}}. sıradasın. Yer açılınca haber vereceğiz.',
+    offer: 'Bir yer açıldı ve senin için ayırdık. Son yanıt zamanı: {{deadline}}.',
+    status: { waiting: 'Bekleme listesindesin', offered: 'Senin için bir yer ayrıldı' },
+    leave: {
+      action: 'Listeden çık',
+      title: 'Listeden çıkmak istiyor musun?',
+      message: 'Yeniden katılırsan sıranın sonuna geçersin.',
+    },
+    decline: {
+      action: 'Yerimi bırak',
+      title: 'Yerini bırakmak istiyor musun?',
+      message: 'Bu yer, listede sıradaki üyeye geçer.',
+    },
+  },
+  guestName: { edit: 'Misafirin adını düzenle', label: 'Misafirin adı' },
+  transfer: {
+    title: 'Bileti devret',
+    summary: 'Başka bir üyeye ver',
+    hint: 'Bilet, yeni bir QR kodla onun cüzdanına geçer. İade olursa yine bileti satın alana yapılır.',
+    confirmTitle: 'Biletin yeni sahibi {{name}} olsun mu?',
+    confirmMessage: 'Senin QR kodun geçersiz olur; bileti yalnızca o geri gönderebilir.',
+    confirm: 'Devret',
+    done: 'Biletin yeni sahibi {{name}}',
+  },
+};

@@ -1,1 +1,6 @@
-export type BookingRoutes = Record<never, never>;
+export type BookingRoutes = {
+  Checkout: { eventId: string };
+  /** `step: 'payment'` starts on the processor's page. */
+  Order: { orderId: string; step?: 'payment' };
+  TransferTicket: { ticketId: string };
+};

@@ -21,7 +21,7 @@ export interface SlotProps {
   eventFooter: { event: ClubEvent };
   dashboardSections: { event: ClubEvent };
   walletSections: NoProps;
-  ticketRows: { ticket: Ticket; event: ClubEvent; onDone: () => void };
+  ticketRows: { ticket: Ticket };
   profileSections: NoProps;
   /** Shown on Profile and, to a pending member, on the waiting screen. */
   securityRows: NoProps;

@@ -25,7 +25,6 @@ export function TicketActions({
 }): ReactNode {
   const { t } = useTranslation();
   const [isManaging, setIsManaging] = useState(false);
-  const closeSheet = (): void => setIsManaging(false);
   return (
     <Row style={styles.actions}>
       <DirectionsButton venue={event} style={layoutStyles.fill} />
@@ -37,7 +36,7 @@ export function TicketActions({
         onPress={() => setIsManaging(true)}
       />
       {isManaging && (
-        <Sheet title={event.title} onClose={closeSheet}>
+        <Sheet title={event.title} onClose={() => setIsManaging(false)}>
           <RowGroup>
             <ListRow
               icon={CalendarDays}
@@ -45,7 +44,7 @@ export function TicketActions({
               subtitle={event.venueName}
               onPress={() => openScreen('EventDetail', { eventId: event.id })}
             />
-            {renderSlot('ticketRows', { ticket, event, onDone: closeSheet })}
+            {renderSlot('ticketRows', { ticket })}
           </RowGroup>
           <CalendarButton event={event} />
         </Sheet>
