@@ -9,12 +9,11 @@ import {
   makeNullable,
   requestIdSchema,
 } from '../fields';
+import { makeOptionalText } from '../optionalText';
 import { REPORT_REASONS, reportTargetTypeSchema, resolutionSchema } from './report';
 
 /** An admin's explanation, which the affected member reads. Blank text means none. */
-export const moderationReasonSchema = makeNullable(
-  createLineSchema(300, 0).transform((text) => text || null),
-);
+export const moderationReasonSchema = makeNullable(makeOptionalText(createLineSchema(300)));
 
 export const blockMemberContract = defineCallable({
   name: 'blockMember',

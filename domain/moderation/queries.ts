@@ -42,6 +42,7 @@ export function buildOpenTargetReportsQuery(targetId: string): QuerySpec<Content
       ['status', '==', 'open'],
       ['targetId', '==', targetId],
     ],
+    orderBy: [['createdAt', 'asc']],
     limit: 200,
   };
 }
