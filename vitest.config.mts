@@ -17,6 +17,15 @@ export default defineConfig({
     projects: [
       {
         extends: true,
+        test: {
+          name: 'release',
+          include: ['test/release/*.test.ts'],
+          testTimeout: 600_000,
+          hookTimeout: 300_000,
+        },
+      },
+      {
+        extends: true,
         test: { name: 'unit', include: ['{domain,scripts}/**/*.test.ts'], testTimeout: 30_000 },
       },
       {

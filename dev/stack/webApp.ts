@@ -7,8 +7,13 @@ import sirv from 'sirv';
 import { LOOPBACK_HOST, type DevEnvironment } from '../environment';
 import type { ProcessSupervisor } from './ProcessSupervisor';
 
-const EXPO_COMMAND = path.resolve('node_modules/.bin/expo');
-const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none', EXPO_UNSTABLE_HEADLESS: '1' };
+export const EXPO_COMMAND = path.resolve('node_modules/.bin/expo');
+export const EXPO_ENV = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  BROWSER: 'none',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
 
 export function startExpo(supervisor: ProcessSupervisor, environment: DevEnvironment): Promise<void> {
   const hostOption = environment.publicHost === 'localhost' ? '--localhost' : '--lan';

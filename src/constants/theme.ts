@@ -66,6 +66,7 @@ export const textStyles = {
   display: { ...displayFont, fontSize: 30, lineHeight: 37 },
   title: { ...displayFont, fontSize: 23, lineHeight: 29 },
   heading: { ...displayFont, fontSize: 19, lineHeight: 25 },
+  verdict: { fontFamily: fonts.bodyStrong, fontSize: 27, lineHeight: 32 },
   figure: { fontFamily: fonts.bodyStrong, fontSize: 21, lineHeight: 27 },
   barTitle: { fontFamily: fonts.bodyStrong, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: fonts.body, fontSize: 15, lineHeight: 22 },

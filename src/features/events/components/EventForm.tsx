@@ -7,6 +7,7 @@ import { FormTextField } from '@/components/form/FormFields';
 import { layoutStyles, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { ScrollContent, StackScreen } from '@/components/Screen';
+import { FormImageField } from '@/features/media';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormSubmit, useZodForm } from '@/hooks/useZodForm';
 import { callFunction } from '@/lib/backend/callFunction';
@@ -76,6 +77,7 @@ export function EventForm({
         )}
         <FormTextField control={control} name="title" label={t('events.form.title')} />
         <FormTextField control={control} name="description" label={t('events.form.description')} multiline />
+        <FormImageField control={control} name="coverUrl" label={t('events.form.cover')} purpose="cover" />
         <ScheduleFields control={control} />
         <VenueFields control={control} />
         <TicketFields control={control} />
