@@ -36,6 +36,8 @@ export const ticketSchema = z.object({
   reference: z.string(),
   /** When the current member received the ticket; `null` unless its order has been paid. */
   issuedAt: makeNullable(instantSchema),
+  /** Set by every write, so that a door can fetch only the changes to its guest list. */
+  updatedAt: makeNullable(instantSchema),
 });
 export type Ticket = z.infer<typeof ticketSchema>;
 export const ticketCollection = defineCollection('tickets', ticketSchema);
