@@ -1,40 +1,44 @@
 import { z } from 'zod';
 
 import { ConnectionError, RefusalError } from '@/lib/errors';
-import { pickedImageSchema, type MediaStore } from '@/lib/services/mediaStore';
+import type { MediaStore, PickedImage } from '@/lib/services/mediaStore';
 import { defineDeviceValue } from '@/lib/storage/storedValue';
 import { buildMediaUrl } from '@domain/media/media';
+import type { MediaPath } from '@domain/media/mediaPath';
 
-const storedImages = defineDeviceValue('dev/fakeMedia', z.record(z.string(), pickedImageSchema), {});
+const urisByUrl = defineDeviceValue('dev/fakeMedia', z.record(z.string(), z.string()), {});
+
+export type StoreFile = (file: PickedImage, path: MediaPath) => Promise<{ url: string; uri: string }>;
 
 interface FakeMediaOptions {
   /** While it returns true, uploads reject. */
   shouldFail?: () => boolean;
-  createUrl?: MediaStore['upload'];
+  /** The default refers to the picked file without copying it. */
+  storeFile?: StoreFile;
 }
 
 /** Keeps images on the device. */
 export function createFakeMediaStore({
   shouldFail = () => false,
-  createUrl = (file) => Promise.resolve(buildMediaUrl(file.id)),
+  storeFile = ({ id, uri }) => Promise.resolve({ url: buildMediaUrl(id), uri }),
 }: FakeMediaOptions = {}): MediaStore {
   return {
     async upload(file, path) {
       if (shouldFail()) throw new ConnectionError('The fake media store is set to fail.');
-      const url = await createUrl(file, path);
-      await storedImages.updateValue((images) => ({ ...images, [url]: file }));
+      const { url, uri } = await storeFile(file, path);
+      await urisByUrl.updateValue((uris) => ({ ...uris, [url]: uri }));
       return url;
     },
-    remove: (url) => storedImages.updateValue(({ [url]: _removedImage, ...images }) => images),
+    remove: (url) => urisByUrl.updateValue(({ [url]: _removedUri, ...uris }) => uris),
     resolveSource(url) {
-      const image = storedImages.getValue()[url];
-      return image
-        ? Promise.resolve({ uri: image.uri })
-        : Promise.reject(new RefusalError('image_not_found'));
+      const uri = urisByUrl.getValue()[url];
+      return uri === undefined
+        ? Promise.reject(new RefusalError('image_not_found'))
+        : Promise.resolve({ uri });
     },
   };
 }
 
 export function isStoredOnDevice(url: string): boolean {
-  return url in storedImages.getValue();
+  return url in urisByUrl.getValue();
 }

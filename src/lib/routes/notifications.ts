@@ -1,1 +1,1 @@
-export type NotificationsRoutes = Record<never, never>;
+export type NotificationsRoutes = { Inbox: undefined; NotificationSettings: undefined };

@@ -2,6 +2,7 @@ import type { Backend } from '../backend/backend';
 import type { Billing } from './billing';
 import type { Biometrics } from './biometrics';
 import type { MediaStore } from './mediaStore';
+import type { PushService } from './pushService';
 
 export interface AppSettings {
   /** Origin of shared links and legal pages. */
@@ -18,6 +19,7 @@ export interface AppServices {
   biometrics: Biometrics;
   billing: Billing | null;
   mediaStore: MediaStore;
+  pushService: PushService | null;
 }
 
 let services: AppServices | null = null;

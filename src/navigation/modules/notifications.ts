@@ -1,3 +1,26 @@
+import { InboxButton } from '@/features/notifications/components/InboxButton';
+import { NotificationSettingsRow } from '@/features/notifications/components/NotificationSettingsRow';
+import { PushBanner } from '@/features/notifications/components/PushBanner';
+import { PushController } from '@/features/notifications/components/PushController';
+import { InboxScreen } from '@/features/notifications/screens/InboxScreen';
+import { NotificationSettingsScreen } from '@/features/notifications/screens/NotificationSettingsScreen';
+
+import { ACTIVE_MEMBERS } from '../audience';
 import type { NavigationModule } from '../navigationModule';
 
-export const notificationsModule: NavigationModule = {};
+export const notificationsModule: NavigationModule = {
+  screens: {
+    Inbox: { path: 'notifications', audiences: ACTIVE_MEMBERS, getComponent: () => InboxScreen },
+    NotificationSettings: {
+      path: 'notifications/settings',
+      audiences: ACTIVE_MEMBERS,
+      getComponent: () => NotificationSettingsScreen,
+    },
+  },
+  slots: {
+    appOverlays: [() => PushController],
+    memberOverlays: [() => PushBanner],
+    topBarActions: [() => InboxButton],
+    preferenceRows: [() => NotificationSettingsRow],
+  },
+};

@@ -27,11 +27,20 @@ export interface NotificationRequest {
   category: NotificationCategory;
   destination: Destination | null;
   composeText: (locale: Locale, recipient: Member) => NotificationText;
+  /** Another member whom the text names. Deleting her account deletes the inbox entries. */
+  mentionedMemberId?: string | null;
 }
 
 async function recordDeliveries(
   { firestore, getCurrentTime }: Dependencies,
-  { idempotencyKey, recipientIds, category, destination, composeText }: NotificationRequest,
+  {
+    idempotencyKey,
+    recipientIds,
+    category,
+    destination,
+    composeText,
+    mentionedMemberId = null,
+  }: NotificationRequest,
 ): Promise<Delivery[]> {
   const recipients = await readDocumentsById(firestore, memberCollection, recipientIds);
   const getDeliveryId = (memberId: string): string => deriveDocumentId(idempotencyKey, memberId);
@@ -54,7 +63,7 @@ async function recordDeliveries(
       const text = mapLocales((locale) => composeText(locale, recipient));
       const channels = selectChannels(category, recipient.notificationSettings);
       if (channels.inbox) {
-        const notification = { ...address, text, isRead: false, createdAt: now };
+        const notification = { ...address, text, mentionedMemberId, isRead: false, createdAt: now };
         transaction.set(getReference(firestore, notificationCollection, address.id), notification);
       }
       const pendingChannels = (['push', 'mail'] as const).filter((channel) => channels[channel]);
@@ -81,6 +90,8 @@ export async function deliverNotification(
   dependencies: Dependencies,
   request: NotificationRequest,
 ): Promise<void> {
+  // Push is chat's only channel, so without a sender its records would be wasted writes.
+  if (request.category === 'chat' && dependencies.pushService === null) return;
   for (const recipientIds of splitIntoChunks([...new Set(request.recipientIds)], RECIPIENT_BATCH_SIZE)) {
     await sendDeliveries(dependencies, await recordDeliveries(dependencies, { ...request, recipientIds }));
   }

@@ -3,6 +3,7 @@ import * as logger from 'firebase-functions/logger';
 
 import { memberCollection, type Member } from '@domain/members/member';
 import { deliveryCollection, type Delivery } from '@domain/notifications/notification';
+import { selectChannels } from '@domain/notifications/settings';
 import { addMilliseconds, MINUTE_MS } from '@domain/time/durations';
 import type { Dependencies } from '@server/lib/dependencies';
 import { getReference, readDocumentsById } from '@server/lib/firestore';
@@ -19,6 +20,11 @@ export function getNextAttemptTime(now: Date, attemptCount: number): Date {
   return addMilliseconds(now, 5 * MINUTE_MS * 2 ** (attemptCount - 1));
 }
 
+/** A late chat push could show a message that has since been read or deleted. */
+function getMaxAttemptCount({ category }: Delivery): number {
+  return category === 'chat' ? 1 : MAX_ATTEMPT_COUNT;
+}
+
 /** Returns the channels that failed. */
 async function sendPendingChannels(
   dependencies: Dependencies,
@@ -26,8 +32,11 @@ async function sendPendingChannels(
   recipient: Member | undefined,
 ): Promise<Delivery['pendingChannels']> {
   const failedChannels: Delivery['pendingChannels'] = [];
-  if (recipient === undefined || delivery.text === null) return failedChannels;
-  for (const channel of delivery.pendingChannels) {
+  const isExhausted = delivery.attemptCount > getMaxAttemptCount(delivery);
+  if (recipient === undefined || delivery.text === null || isExhausted) return failedChannels;
+  // Her settings can change between attempts.
+  const enabledChannels = selectChannels(delivery.category, recipient.notificationSettings);
+  for (const channel of delivery.pendingChannels.filter((name) => enabledChannels[name])) {
     try {
       await CHANNEL_SENDERS[channel](dependencies, recipient, delivery, delivery.text);
     } catch (error) {
@@ -54,8 +63,7 @@ export async function sendDeliveries(dependencies: Dependencies, deliveries: Del
       delivery,
       recipients.get(delivery.memberId),
     );
-    // A late chat push could show a message that has since been read or deleted.
-    const canRetry = delivery.category !== 'chat' && delivery.attemptCount < MAX_ATTEMPT_COUNT;
+    const canRetry = delivery.attemptCount < getMaxAttemptCount(delivery);
     await getReference(firestore, deliveryCollection, delivery.id).set(
       canRetry && failedChannels.length > 0
         ? { ...delivery, pendingChannels: failedChannels }

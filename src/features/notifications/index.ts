@@ -1,0 +1,2 @@
+export { PushPermissionCard } from './components/PushPermissionCard';
+export { useSuppressedConversation } from './core/useSuppressedConversation';
