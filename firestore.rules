@@ -81,6 +81,67 @@ service cloud.firestore {
         || (isActive() && resource.data.status == 'listed');
     }
 
+    match /conversations/{conversationId} {
+      function getConversation() {
+        return get(/databases/$(database)/documents/conversations/$(conversationId)).data;
+      }
+
+      function hasBlocked(memberId, blockedMemberId) {
+        return exists(/databases/$(database)/documents/blocks/$(memberId + '_' + blockedMemberId));
+      }
+
+      function acceptsMessages(conversation) {
+        let ids = conversation.participantIds;
+        return request.auth.uid in ids
+          && ids.size() >= 2
+          && (conversation.kind == 'group' || !(hasBlocked(ids[0], ids[1]) || hasBlocked(ids[1], ids[0])));
+      }
+
+      // The same form as idSchema in domain/fields.ts.
+      function isId(value) {
+        return value is string && value.matches('[A-Za-z0-9_-]{1,128}') && !value.matches('__.*');
+      }
+
+      function isOwnUpload(mediaId) {
+        let media = get(/databases/$(database)/documents/media/$(mediaId)).data;
+        return isCaller(media.ownerId) && media.purpose == 'chat' && media.conversationId == conversationId;
+      }
+
+      function isOwnImage(imageUrl) {
+        return imageUrl.matches('media://[A-Za-z0-9_-]{1,128}') && isOwnUpload(imageUrl.split('://')[1]);
+      }
+
+      function isValidMessage(message) {
+        let requiredKeys = ['conversationId', 'senderId', 'body', 'clientMessageId', 'createdAt'];
+        let imageUrl = message.get('imageUrl', null);
+        return message.keys().hasAll(requiredKeys)
+          && message.keys().hasOnly(requiredKeys.concat(['imageUrl']))
+          && message.conversationId == conversationId
+          && isCaller(message.senderId)
+          && isId(message.clientMessageId)
+          && message.createdAt == request.time
+          && message.body is string
+          && message.body.size() <= 2000
+          && (imageUrl == null ? message.body.trim() != '' : isOwnImage(imageUrl));
+      }
+
+      // Admins have no access: a report carries its own copy of a message.
+      allow read: if isActive() && request.auth.uid in resource.data.participantIds;
+
+      match /messages/{messageId} {
+        allow read: if isActive() && request.auth.uid in getConversation().participantIds;
+        allow create: if isActive()
+          && isId(messageId)
+          && isValidMessage(request.resource.data)
+          && acceptsMessages(getConversation());
+      }
+    }
+
+    // The wildcard admits a collection group query. Other participants must not see her mute or read state.
+    match /{conversationPath=**}/participants/{memberId} {
+      allow read: if isActiveOwner(resource.data.memberId);
+    }
+
     match /notifications/{notificationId} {
       allow read: if isActiveOwner(resource.data.memberId);
     }

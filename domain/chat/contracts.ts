@@ -18,7 +18,7 @@ export const groupFieldsSchema = z.object({ name: createLineSchema(MAX_GROUP_NAM
 
 const memberIdsSchema = z.array(idSchema).min(1).max(MAX_GROUP_SIZE);
 const conversationKeySchema = z.object({ conversationId: idSchema });
-const messageKeySchema = conversationKeySchema.extend({ messageId: idSchema });
+export const messageKeySchema = conversationKeySchema.extend({ messageId: idSchema });
 
 export const createConversationContract = defineCallable({
   name: 'createConversation',

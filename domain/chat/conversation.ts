@@ -8,9 +8,10 @@ import { messageSchema, type Message } from './message';
 export const MAX_GROUP_SIZE = 100;
 const MAX_PREVIEW_LENGTH = 140;
 
+/** `text` is empty for a tombstone and for an image without a caption. */
 const messagePreviewSchema = messageSchema
   .pick({ id: true, senderId: true, createdAt: true })
-  .extend({ text: z.string(), hasImage: z.boolean(), isDeleted: z.boolean() });
+  .extend({ text: z.string(), isDeleted: z.boolean() });
 export type MessagePreview = z.infer<typeof messagePreviewSchema>;
 
 export const conversationKindSchema = z.enum(['private', 'group']);
@@ -45,15 +46,24 @@ export function getPeerId({ pairIds }: Conversation, memberId: string): string |
   return pairIds.find((id) => id !== memberId) ?? null;
 }
 
-export function createMessagePreview(message: Message): MessagePreview {
-  const characters = Array.from(message.body.replace(/\s+/g, ' ').trim());
+/** Opening a private conversation does not show it to the other member. Its first message does. */
+export function isListedFor({ kind, lastMessage, createdBy }: Conversation, memberId: string): boolean {
+  return kind === 'group' || lastMessage !== null || createdBy === memberId;
+}
+
+/** One short line, cut between code points. */
+export function abbreviateText(text: string): string {
+  const characters = Array.from(text.replace(/\s+/g, ' ').trim());
   const ellipsis = characters.length > MAX_PREVIEW_LENGTH ? '…' : '';
+  return characters.slice(0, MAX_PREVIEW_LENGTH).join('') + ellipsis;
+}
+
+export function createMessagePreview(message: Message): MessagePreview {
   return {
     id: message.id,
     senderId: message.senderId,
     createdAt: message.createdAt,
-    text: characters.slice(0, MAX_PREVIEW_LENGTH).join('') + ellipsis,
-    hasImage: message.imageUrl !== null,
+    text: abbreviateText(message.body),
     isDeleted: message.deletedAt !== null,
   };
 }

@@ -5,6 +5,8 @@ import { buildUnreadParticipantsQuery } from '@domain/chat/queries';
 import type { Dependencies } from '@server/lib/dependencies';
 import { createQuery, getReference, parseSnapshot, readDocumentsById } from '@server/lib/firestore';
 
+import { prepareImageDeletion } from './messageImages';
+
 /** Replaces messages with tombstones, also in the preview and the unread counts. Ignores unknown ids. */
 export async function removeMessages(
   dependencies: Dependencies,
@@ -21,7 +23,9 @@ export async function removeMessages(
     const participants = parseSnapshot(
       await transaction.get(createQuery(firestore, buildUnreadParticipantsQuery(conversationId))),
     );
+    const deleteImages = await prepareImageDeletion(dependencies, transaction, [...messages.values()]);
 
+    deleteImages();
     for (const message of messages.values()) {
       const deletedAt = message.deletedAt ?? getCurrentTime();
       const tombstoneFields = { body: '', imageUrl: null, deletedAt };

@@ -1,0 +1,50 @@
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { LoadPlaceholder } from '@/components/LoadPlaceholder';
+import { ScrollContent, StackScreen } from '@/components/Screen';
+import { useCachedDocument } from '@/hooks/useCachedDocument';
+import { openTab } from '@/lib/routes/navigation';
+import { useMember } from '@/lib/session/sessionStore';
+import { conversationCollection, type Conversation } from '@domain/chat/conversation';
+
+import { RefusedMessageRows } from './RefusedMessageRows';
+
+interface ConversationLoaderProps {
+  conversationId: string;
+  children: (conversation: Conversation) => ReactNode;
+}
+
+/** Renders `children` for a conversation that she takes part in, and otherwise a whole screen that says why not. */
+export function ConversationLoader({ conversationId, children }: ConversationLoaderProps): ReactNode {
+  const { t } = useTranslation();
+  const memberId = useMember().id;
+  const state = useCachedDocument(conversationCollection, conversationId);
+  if (state.value?.participantIds.includes(memberId)) return children(state.value);
+  return (
+    <StackScreen title={t('common.tabs.Chat')}>
+      <ScrollContent>
+        <LoadPlaceholder state={state} />
+        {state.status === 'ready' && (
+          <>
+            <EmptyState
+              icon={MessageCircleOff}
+              title={t('chat.unavailable.title')}
+              message={t('chat.unavailable.message')}
+            >
+              <Button
+                label={t('chat.unavailable.action')}
+                variant="secondary"
+                onPress={() => openTab('Chat')}
+              />
+            </EmptyState>
+            <RefusedMessageRows isConversationIncluded={(id) => id === conversationId} />
+          </>
+        )}
+      </ScrollContent>
+    </StackScreen>
+  );
+}

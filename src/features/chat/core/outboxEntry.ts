@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import { pickedImageSchema } from '@/lib/services/mediaStore';
+import { messageSchema } from '@domain/chat/message';
+import { instantSchema } from '@domain/fields';
+
+export const outboxEntrySchema = messageSchema
+  .pick({ clientMessageId: true, conversationId: true, body: true, imageUrl: true })
+  .extend({
+    /** Its upload sets `imageUrl`. */
+    pickedImage: pickedImageSchema.nullable(),
+    queuedAt: instantSchema,
+    /** `failed` is retried automatically. `refused` waits for the member, and later entries overtake it. */
+    status: z.enum(['queued', 'failed', 'refused']),
+  });
+export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
