@@ -1,59 +1,56 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { CoverArt } from '@/components/CoverArt';
-import { FormTextField } from '@/components/form/FormFields';
-import { EMAIL_INPUT_PROPS } from '@/components/form/TextField';
-import { Logo } from '@/components/Logo';
+import { Column } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { ScrollContent } from '@/components/Screen';
-import { spacing } from '@/constants/theme';
-import { useFormSubmit, useZodForm } from '@/hooks/useZodForm';
+import { Touchable } from '@/components/Touchable';
+import { sizes, spacing } from '@/constants/theme';
+import { useIsOffline } from '@/lib/connection';
 import type { ScreenProps } from '@/lib/routes';
-import { emailSchema } from '@domain/fields';
+import { openScreen } from '@/lib/routes/navigation';
 
-import { signInWithPassword } from '../services/passwordSignIn';
-
-const credentialsSchema = z.object({ email: emailSchema, password: z.string().min(1) });
+import { SignInOptions } from '../components/SignInOptions';
+import { WelcomeHero } from '../components/WelcomeHero';
 
 export function WelcomeScreen({ renderSlot }: ScreenProps<'Welcome'>): ReactNode {
   const { t } = useTranslation();
-  const form = useZodForm(credentialsSchema, { email: '', password: '' });
-  const submission = useFormSubmit(form, ({ email, password }) => signInWithPassword(email, password));
+  const { bottom } = useSafeAreaInsets();
+  const isOffline = useIsOffline();
   return (
-    <ScrollContent>
-      <CoverArt seed="welcome" isBranded fade="background" style={styles.hero}>
-        <Logo size={56} />
-        <AppText role="heading" variant="wordmark" color="accent">
-          {t('common.appName')}
-        </AppText>
-        <AppText variant="title">{t('auth.tagline')}</AppText>
-      </CoverArt>
-      <FormTextField control={form.control} name="email" label={t('auth.email')} {...EMAIL_INPUT_PROPS} />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label={t('auth.password')}
-        secureTextEntry
-        autoComplete="current-password"
-      />
-      <Notice message={submission.errorMessage} />
-      <Button label={t('auth.signIn')} isLoading={submission.isPending} onPress={submission.runMutation} />
-      {renderSlot('welcomeSections', {})}
+    <ScrollContent contentContainerStyle={styles.content}>
+      <WelcomeHero />
+      <Column style={[styles.actions, { paddingBottom: Math.max(bottom, spacing.sm) }]}>
+        {isOffline && (
+          <Notice
+            tone="warning"
+            icon={WifiOff}
+            message={t('common.offline.banner', { detail: t('auth.offlineDetail') })}
+          />
+        )}
+        <Column gap="none">
+          <SignInOptions />
+          <Touchable onPress={() => openScreen('SignUp')} style={styles.signUpButton}>
+            <AppText color="textMuted" isCentered>
+              {t('auth.welcome.newHere')}{' '}
+              <AppText variant="bodyStrong" color="accent">
+                {t('auth.signUp.title')}
+              </AppText>
+            </AppText>
+          </Touchable>
+          {renderSlot('welcomeSections', {})}
+        </Column>
+      </Column>
     </ScrollContent>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    minHeight: 380,
-    justifyContent: 'flex-end',
-    margin: -spacing.lg,
-    marginBottom: 0,
-    padding: spacing.lg,
-  },
+  content: { gap: spacing.xl, padding: 0 },
+  actions: { paddingHorizontal: spacing.xl },
+  signUpButton: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -1,16 +1,25 @@
+import { callFunction } from '@/lib/backend/callFunction';
 import { getErrorCode, RefusalError } from '@/lib/errors';
-import { signIn } from '@/lib/session/sessionActions';
+import { setPasswordContract } from '@domain/auth/contracts';
+import type { RefusalReason } from '@domain/refusals';
 
-const CREDENTIAL_ERROR_CODES = new Set<string | null>([
-  'invalid-credential',
-  'user-not-found',
-  'wrong-password',
+import { startGrantedSession, startSession } from './startSession';
+
+const AUTH_ERROR_REASONS = new Map<string | null, RefusalReason>([
+  ['invalid-credential', 'wrong_credentials'],
+  ['user-not-found', 'wrong_credentials'],
+  ['wrong-password', 'wrong_credentials'],
+  ['user-disabled', 'wrong_credentials'],
+  ['too-many-requests', 'password_attempts_exhausted'],
 ]);
 
 export function signInWithPassword(email: string, password: string): Promise<void> {
-  return signIn((backend) => backend.signInWithPassword(email, password)).catch((cause: unknown) => {
-    throw CREDENTIAL_ERROR_CODES.has(getErrorCode(cause))
-      ? new RefusalError('wrong_credentials', {}, { cause })
-      : cause;
+  return startSession((backend) => backend.signInWithPassword(email, password)).catch((cause: unknown) => {
+    const reason = AUTH_ERROR_REASONS.get(getErrorCode(cause));
+    throw reason === undefined ? cause : new RefusalError(reason, {}, { cause });
   });
+}
+
+export async function setPassword(password: string): Promise<void> {
+  await startGrantedSession(await callFunction(setPasswordContract, { password }));
 }

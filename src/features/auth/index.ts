@@ -1,0 +1,2 @@
+export { useEmailSignInStore } from './store/emailSignInStore';
+export { runWithRecentSignIn } from './store/recentSignInStore';

@@ -1,0 +1,1 @@
+export { unlockAfterSignIn } from './services/lockActions';
