@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineCallable } from '../callable';
 import {
+  countSchema,
   createLineSchema,
   createParagraphSchema,
   emptySchema,
@@ -110,6 +111,13 @@ export const refundOrderContract = defineCallable({
   access: 'admin',
   input: orderIdInputSchema,
   output: emptySchema,
+});
+
+export const getRefundProgressContract = defineCallable({
+  name: 'getRefundProgress',
+  access: 'admin',
+  input: eventIdInputSchema,
+  output: z.object({ paymentCount: countSchema, refundedCount: countSchema, failingCount: countSchema }),
 });
 
 export const messageHoldersContract = defineCallable({

@@ -8,6 +8,8 @@ import { MINUTE_MS } from '../time/durations';
 export const MAX_ORDER_QUANTITY = 4;
 export const ORDER_HOLD_DURATION_MS = 30 * MINUTE_MS;
 export const CHECKOUT_RETURN_PATH = '/checkout/return';
+/** Replaces `memberId` in the orders and tickets of a deleted account. */
+export const DELETED_MEMBER_ID = 'deleted-member';
 
 export const orderSchema = z.object({
   id: idSchema,
@@ -29,6 +31,8 @@ export const orderSchema = z.object({
   createdAt: instantSchema,
   /** When the seat hold ends. Orders are financial records, so this is not a TTL field. */
   expiresAt: instantSchema,
+  /** The expiry of the waitlist offer that this order accepted. If the order fails sooner, the offer resumes. */
+  offerExpiresAt: makeNullable(instantSchema),
   /** Also set on a `failed` order whose late payment is being refunded. */
   paidAt: makeNullable(instantSchema),
   /** `failing`: the last attempt failed and another is scheduled. Any value means that the tickets are void. */

@@ -16,6 +16,7 @@ export const ticketingRefusals = {
   seats_available: 'failed-precondition',
   already_attending: 'failed-precondition',
   waitlist_closed: 'failed-precondition',
+  waitlist_full: 'failed-precondition',
   ticket_not_held: 'permission-denied',
   ticket_already_used: 'failed-precondition',
   ticket_not_valid: 'failed-precondition',

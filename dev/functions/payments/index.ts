@@ -1,8 +1,18 @@
+import { implementCallable } from '@server/lib/callable';
 import type { ServerFeature } from '@server/lib/feature';
-import type { PaymentProcessor } from '@server/lib/providers/paymentProcessor';
 
-import type { FakeProviderFactory } from '../fakeProviderFactory';
+import { completeFakePayment, completeFakePaymentContract } from './completeFakePayment';
+import { CHECKOUT_ENDPOINT_NAME } from './fakePaymentProcessor';
+import { serveFakeCheckout } from './serveFakeCheckout';
 
-export const createFakePaymentProcessor: FakeProviderFactory<PaymentProcessor | null> = () => null;
+export { completeFakePaymentContract };
+export {
+  createFakePaymentProcessor,
+  createSignedWebhook,
+  fakeRefundCollection,
+} from './fakePaymentProcessor';
 
-export const fakePaymentsFeature: ServerFeature = {};
+export const fakePaymentsFeature: ServerFeature = {
+  callables: [implementCallable(completeFakePaymentContract, completeFakePayment)],
+  httpEndpoints: [{ name: CHECKOUT_ENDPOINT_NAME, handleRequest: serveFakeCheckout }],
+};

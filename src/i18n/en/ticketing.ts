@@ -15,6 +15,7 @@ export const ticketing = {
     seats_available: 'A seat has just opened up, so you can book it now.',
     already_attending: 'You already have a ticket for this event.',
     waitlist_closed: 'The waitlist closed when the event started.',
+    waitlist_full: 'The waitlist is full. Please check again later.',
     ticket_not_held: 'This ticket is no longer in your Wallet.',
     ticket_already_used: 'This ticket has already been checked in.',
     ticket_not_valid: 'This ticket is no longer valid.',

@@ -17,6 +17,7 @@ export const ticketing: Catalogue['ticketing'] = {
     seats_available: 'Az önce yer açıldı, hemen ayırtabilirsin.',
     already_attending: 'Bu etkinlik için zaten biletin var.',
     waitlist_closed: 'Etkinlik başladığı için bekleme listesi kapandı.',
+    waitlist_full: 'Bekleme listesi dolu. Daha sonra tekrar dene.',
     ticket_not_held: 'Bu bilet artık cüzdanında değil.',
     ticket_already_used: 'Bu biletle zaten giriş yapıldı.',
     ticket_not_valid: 'Bu bilet artık geçerli değil.',

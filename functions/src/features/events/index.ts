@@ -1,9 +1,29 @@
 import { saveEventContract } from '@domain/events/contracts';
+import { idSchema } from '@domain/fields';
+import { cancelEventContract } from '@domain/ticketing/contracts';
+import { eventCancellationCollection } from '@domain/ticketing/eventCancellation';
 import { implementCallable } from '@server/lib/callable';
 import type { ServerFeature } from '@server/lib/feature';
 
+import { cancelEvent } from './cancelEvent';
+import { completeEventCancellation, resumeEventCancellations } from './completeEventCancellation';
+import { eraseMemberData, exportMemberData } from './memberData';
 import { saveEvent } from './saveEvent';
 
 export const eventsFeature: ServerFeature = {
-  callables: [implementCallable(saveEventContract, saveEvent)],
+  callables: [
+    implementCallable(saveEventContract, saveEvent),
+    implementCallable(cancelEventContract, cancelEvent),
+  ],
+  triggers: [
+    {
+      name: 'completeEventCancellation',
+      document: `${eventCancellationCollection.path}/{eventId}`,
+      handleCreation: (dependencies, { eventId }) =>
+        completeEventCancellation(dependencies, idSchema.parse(eventId)),
+    },
+  ],
+  scheduledJobs: [{ name: 'resumeEventCancellations', intervalMinutes: 10, run: resumeEventCancellations }],
+  exportMemberData,
+  eraseMemberData,
 };

@@ -1,11 +1,17 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { saveEventContract } from '@domain/events/contracts';
 import { formatCoordinates } from '@domain/events/coordinates';
-import { eventCollection, isFreeEvent, type ClubEvent } from '@domain/events/event';
+import { eventCollection, eventSchema, isFreeEvent, type ClubEvent } from '@domain/events/event';
 import { createSearchTokens } from '@domain/search';
 import { recordAuditEntry } from '@server/lib/auditLog';
 import type { Handler, HandlerInput } from '@server/lib/callable';
+import type { Dependencies } from '@server/lib/dependencies';
 import { getCollection } from '@server/lib/firestore';
 import { createRefusal } from '@server/lib/refusal';
+
+import { attachMedia } from '../media';
+import { holdOfferedSeat, loadLedger, offerFreeSeats, type SeatLedger } from '../seats';
 
 type EventFields = Omit<HandlerInput<typeof saveEventContract>, 'eventId' | 'requestId'>;
 
@@ -28,52 +34,71 @@ function assertEditAllowed(event: ClubEvent, fields: EventFields): void {
     throw createRefusal('publication_locked', `status cannot be draft: ${summary}.`);
 }
 
-function markChanges(
-  event: ClubEvent | undefined,
-  fields: EventFields,
-  now: Date,
-): Pick<ClubEvent, 'timeChangedAt' | 'venueChangedAt'> {
-  if (event === undefined || event.confirmedSeatCount === 0)
-    return { timeChangedAt: null, venueChangedAt: null };
+function announceChanges(ledger: SeatLedger, previousEvent: ClubEvent): void {
+  const { event, now } = ledger;
+  if (event.confirmedSeatCount === 0) return;
   const hasTimeChanged =
-    event.startsAt.getTime() !== fields.startsAt.getTime() ||
-    event.endsAt.getTime() !== fields.endsAt.getTime();
+    event.startsAt.getTime() !== previousEvent.startsAt.getTime() ||
+    event.endsAt.getTime() !== previousEvent.endsAt.getTime();
   const hasVenueChanged =
-    event.venueName !== fields.venueName ||
-    event.address !== fields.address ||
-    formatCoordinates(event) !== formatCoordinates(fields);
-  return {
-    timeChangedAt: hasTimeChanged ? now : event.timeChangedAt,
-    venueChangedAt: hasVenueChanged ? now : event.venueChangedAt,
-  };
+    event.venueName !== previousEvent.venueName ||
+    event.address !== previousEvent.address ||
+    formatCoordinates(event) !== formatCoordinates(previousEvent);
+  if (hasTimeChanged) event.timeChangedAt = now;
+  if (hasVenueChanged) event.venueChangedAt = now;
+  if (hasTimeChanged) ledger.addNotice({ type: hasVenueChanged ? 'time_and_venue_changed' : 'time_changed' });
+  else if (hasVenueChanged) ledger.addNotice({ type: 'venue_changed' });
+}
+
+/** Returns the ledger to write. A raised capacity goes to the waitlist in the same transaction. */
+async function editEvent(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  storedEvent: ClubEvent,
+  fields: EventFields,
+): Promise<SeatLedger> {
+  assertEditAllowed(storedEvent, fields);
+  // An earlier start shortens the open offers.
+  const scope = { includesWaitlist: fields.startsAt < storedEvent.startsAt };
+  const ledger = await loadLedger(dependencies, transaction, storedEvent, [scope]);
+  Object.assign(ledger.event, fields);
+  for (const entry of ledger.waitlistEntries.listDocuments()) {
+    if (entry.offerExpiresAt !== null) holdOfferedSeat(ledger, entry, entry.offerExpiresAt);
+  }
+  announceChanges(ledger, storedEvent);
+  await offerFreeSeats(ledger, transaction);
+  return ledger;
 }
 
 export const saveEvent: Handler<typeof saveEventContract> = async (
   context,
-  { eventId, requestId, ...fields },
+  { eventId, requestId, ...input },
 ) => {
   const events = getCollection(context.firestore, eventCollection);
   const reference = events.doc(eventId ?? requestId ?? events.doc().id);
+  const fields = { ...input, searchTokens: createSearchTokens(input.title, input.venueName, input.address) };
 
   await context.firestore.runTransaction(async (transaction) => {
-    const now = context.getCurrentTime();
     const storedEvent = (await transaction.get(reference)).data();
-    if (storedEvent !== undefined) assertEditAllowed(storedEvent, fields);
-    else if (eventId !== null) throw createRefusal('event_not_found', `Event ${eventId} does not exist.`);
-    if (fields.status === 'published' && storedEvent?.status !== 'published' && fields.endsAt <= now) {
+    if (storedEvent === undefined && eventId !== null) {
+      throw createRefusal('event_not_found', `Event ${eventId} does not exist.`);
+    }
+    const ledger = storedEvent && (await editEvent(context, transaction, storedEvent, fields));
+    const isPublishing = fields.status === 'published' && storedEvent?.status !== 'published';
+    if (isPublishing && fields.endsAt <= context.getCurrentTime()) {
       throw createRefusal('event_in_past', `endsAt ${fields.endsAt.toISOString()} is in the past.`);
     }
-
-    transaction.set(reference, {
-      id: reference.id,
-      confirmedSeatCount: 0,
-      heldSeatCount: 0,
-      waitingCount: 0,
-      ...storedEvent,
-      ...fields,
-      ...markChanges(storedEvent, fields, now),
-      searchTokens: createSearchTokens(fields.title, fields.venueName, fields.address),
+    const writeCover = await attachMedia(context, transaction, {
+      ownerId: context.caller.id,
+      purpose: 'cover',
+      url: fields.coverUrl,
+      previousUrl: storedEvent?.coverUrl ?? null,
     });
+
+    writeCover();
+    if (ledger === undefined)
+      transaction.create(reference, eventSchema.parse({ ...fields, id: reference.id }));
+    else ledger.writeChanges(transaction);
     recordAuditEntry(context, transaction, {
       action: 'event_saved',
       targetId: reference.id,

@@ -14,8 +14,19 @@ export interface CheckoutRequest {
   expiresAt: Date;
 }
 
+export interface Checkout {
+  processorRef: string;
+  checkoutUrl: string;
+}
+
+export interface WebhookRequest {
+  rawBody: Buffer;
+  headers: IncomingHttpHeaders;
+}
+
 export interface PaymentNotification {
   orderId: string;
+  /** Identifies the payment to `refundPayment`. A second value for one order is refunded as a second payment. */
   processorRef: string;
   outcome: 'paid' | 'failed';
   amountMinor: number;
@@ -30,11 +41,9 @@ export interface RefundRequest {
 }
 
 export interface PaymentProcessor {
-  createCheckout: (request: CheckoutRequest) => Promise<{ processorRef: string; checkoutUrl: string }>;
+  createCheckout: (request: CheckoutRequest) => Promise<Checkout>;
   /** Verifies and decodes a webhook request. Resolves to `null` when its signature is invalid. */
-  webhook: (request: {
-    rawBody: Buffer;
-    headers: IncomingHttpHeaders;
-  }) => Promise<PaymentNotification | null>;
+  webhook: (request: WebhookRequest) => Promise<PaymentNotification | null>;
+  /** Resolves once the refund is accepted. A repeated `idempotencyKey` resolves too, and moves no more money. */
   refundPayment: (request: RefundRequest) => Promise<void>;
 }
