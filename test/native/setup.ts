@@ -34,6 +34,7 @@ jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ timeZone: 'Europe/Istanbul' }]),
 }));
 jest.mock('expo-network', () => require('./device').networkModule);
+jest.mock('expo-notifications', () => require('./notifications').notificationsModule);
 
 configure({ asyncUtilTimeout: 20_000 });
 
