@@ -8,6 +8,9 @@ export const RAFFLE_KINDS = ['welcome', 'standalone', 'event'] as const;
 export const raffleKindSchema = z.enum(RAFFLE_KINDS);
 export type RaffleKind = z.infer<typeof raffleKindSchema>;
 
+export const RAFFLE_STATUSES = ['open', 'closed', 'drawn'] as const;
+export type RaffleStatus = (typeof RAFFLE_STATUSES)[number];
+
 /** It names no winner, because every member can read a raffle. */
 const drawSchema = z.object({
   drawnBy: idSchema,
@@ -32,15 +35,15 @@ export const raffleSchema = z.object({
   maxEntriesPerMember: z.number().int(),
   winnerCount: z.number().int().default(1),
   vipOnly: z.boolean(),
-  status: z.enum(['open', 'closed', 'drawn']),
+  status: z.enum(RAFFLE_STATUSES),
   draw: makeNullable(drawSchema),
-  /** True from the draw until the winners are notified and every entry has its result. */
-  hasUnpublishedResults: z.boolean().default(false),
+  /** True from an edit or the draw until every entry has its new text or result. */
+  hasStaleEntries: z.boolean().default(false),
 });
 export type Raffle = z.infer<typeof raffleSchema>;
 export const raffleCollection = defineCollection('raffles', raffleSchema);
 
 /** `closesAt` decides, because the stored status only follows at the next scheduled job. */
-export function getRaffleStatus(raffle: Raffle, now: Date): Raffle['status'] {
+export function getRaffleStatus(raffle: Raffle, now: Date): RaffleStatus {
   return raffle.status === 'open' && raffle.closesAt <= now ? 'closed' : raffle.status;
 }

@@ -10,6 +10,8 @@ export const raffleEntrySchema = z.object({
   memberId: idSchema,
   /** One-based position among the member's entries in this raffle. */
   entryNumber: z.number().int(),
+  /** A member's latest entry summarises her participation: its number is her entry count, and only it can win. */
+  isLatest: z.boolean(),
   /** `null` for the automatic welcome entry. */
   requestId: makeNullable(z.string()),
   result: z.enum(['pending', 'won', 'lost']),

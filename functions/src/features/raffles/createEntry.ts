@@ -14,6 +14,7 @@ export function createEntry(
     raffleKind: raffle.kind,
     title: raffle.title,
     prize: raffle.prize,
+    isLatest: true,
     result: 'pending',
   };
 }

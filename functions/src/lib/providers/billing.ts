@@ -1,21 +1,17 @@
 import type { IncomingHttpHeaders } from 'node:http';
 
-export interface StoreSubscription {
-  store: 'apple' | 'google';
-  /** Stable across renewals. */
-  originalTransactionId: string;
-  productId: string;
-  status: 'active' | 'expired' | 'grace';
-  expiresAt: Date;
-  /** When the store produced this state; orders notifications that arrive late. */
-  signedAt: Date;
+import type { StoreSubscription } from '@domain/vip/subscription';
+
+export interface StoreNotificationRequest {
+  rawBody: Buffer;
+  headers: IncomingHttpHeaders;
 }
 
-/** Both methods resolve to `null` when the store's signature is invalid. */
+/**
+ * Both methods resolve to `null` for input that the store did not sign for this app's VIP product,
+ * and reject when the store cannot be reached.
+ */
 export interface Billing {
   verifyPurchase: (receipt: string) => Promise<StoreSubscription | null>;
-  onStoreNotification: (request: {
-    rawBody: Buffer;
-    headers: IncomingHttpHeaders;
-  }) => Promise<StoreSubscription | null>;
+  onStoreNotification: (request: StoreNotificationRequest) => Promise<StoreSubscription | null>;
 }

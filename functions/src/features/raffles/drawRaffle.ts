@@ -1,0 +1,68 @@
+import { randomInt } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+
+import type { drawRaffleContract } from '@domain/raffles/contracts';
+import { countEntries, selectWinningEntries } from '@domain/raffles/draw';
+import { raffleCollection, type Draw, type Raffle } from '@domain/raffles/raffle';
+import { raffleEntryCollection } from '@domain/raffles/raffleEntry';
+import { recordAuditEntry } from '@server/lib/auditLog';
+import type { CallerContext, Handler } from '@server/lib/callable';
+import { getReference } from '@server/lib/firestore';
+import { createRefusal } from '@server/lib/refusal';
+
+import { closeRaffleIfOverdue } from './closeRaffles';
+import { areMembersEligible, listMemberIds, partitionEntries } from './drawEligibility';
+import { readRaffle } from './raffleDocuments';
+import { syncEntries } from './syncRaffleEntries';
+import { readWinnerIds } from './winners';
+
+/**
+ * Commits all winners in one transaction, and returns the stored raffle.
+ * It commits nothing when `closedRaffle` or a winner's eligibility changed while the entries were read.
+ */
+async function attemptDraw(context: CallerContext, closedRaffle: Raffle): Promise<Raffle> {
+  const { firestore, caller, getCurrentTime } = context;
+  const { eligibleEntries, excludedEntries } = await partitionEntries(context, closedRaffle);
+  const winningEntries = selectWinningEntries(eligibleEntries, closedRaffle.winnerCount, randomInt);
+
+  return firestore.runTransaction(async (transaction) => {
+    const raffle = await readRaffle(firestore, transaction, closedRaffle.id);
+    const isSelectionValid =
+      isDeepStrictEqual(raffle, closedRaffle) &&
+      (await areMembersEligible(context, transaction, raffle, listMemberIds(winningEntries)));
+    if (!isSelectionValid) return raffle;
+
+    const draw: Draw = {
+      drawnBy: caller.id,
+      drawnAt: getCurrentTime(),
+      entryCount: countEntries(eligibleEntries),
+      excludedEntryCount: countEntries(excludedEntries),
+      winnerCount: winningEntries.length,
+    };
+    const drawnRaffle: Raffle = { ...raffle, status: 'drawn', draw, hasStaleEntries: true };
+    const { title, prize } = raffle;
+    transaction.set(getReference(firestore, raffleCollection, raffle.id), drawnRaffle);
+    for (const { id } of winningEntries) {
+      transaction.update(getReference(firestore, raffleEntryCollection, id), { title, prize, result: 'won' });
+    }
+    recordAuditEntry(context, transaction, {
+      action: 'raffle_drawn',
+      targetId: raffle.id,
+      targetLabel: title,
+    });
+    return drawnRaffle;
+  });
+}
+
+export const drawRaffle: Handler<typeof drawRaffleContract> = async (context, { raffleId }) => {
+  let raffle = await closeRaffleIfOverdue(context, raffleId);
+  while (raffle.status === 'closed') raffle = await attemptDraw(context, raffle);
+  if (raffle.status === 'open') {
+    throw createRefusal(
+      'raffle_still_open',
+      `Raffle ${raffleId} is open until ${raffle.closesAt.toISOString()}.`,
+    );
+  }
+  if (raffle.hasStaleEntries) await syncEntries(context, raffle);
+  return { winnerIds: await readWinnerIds(context.firestore, raffleId) };
+};

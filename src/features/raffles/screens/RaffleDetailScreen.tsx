@@ -1,0 +1,94 @@
+import Crown from 'lucide-react-native/icons/crown';
+import Info from 'lucide-react-native/icons/info';
+import Mail from 'lucide-react-native/icons/mail';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { VipBadge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Hint, Notice } from '@/components/Notice';
+import { ScrollContent, StackScreen } from '@/components/Screen';
+import { useCachedDocument } from '@/hooks/useCachedDocument';
+import type { ScreenProps } from '@/lib/routes';
+import { openScreen } from '@/lib/routes/navigation';
+import { useMember } from '@/lib/session/sessionStore';
+import { raffleCollection } from '@domain/raffles/raffle';
+
+import { EntryBadge } from '../components/EntryBadge';
+import { RaffleCover } from '../components/RaffleCover';
+import { RaffleFacts } from '../components/RaffleFacts';
+import { RafflePlaceholder } from '../components/RaffleLoader';
+import { RaffleRules } from '../components/RaffleRules';
+import { WinnerCard } from '../components/WinnerCard';
+import { useEnterRaffle, type Participation } from '../core/useEnterRaffle';
+import { useOwnEntry } from '../core/useOwnEntries';
+
+function EntryFooter({ raffle, entry }: Participation): ReactNode {
+  const { t } = useTranslation();
+  const { runMutation, isPending, isDisabled, violation } = useEnterRaffle({ raffle, entry });
+  return (
+    <>
+      {violation !== null && <Hint icon={Info} message={t(`refusals.${violation}`)} />}
+      <Button
+        label={t(entry && violation === null ? 'raffles.enterAgain' : 'raffles.enter')}
+        isLoading={isPending}
+        isDisabled={isDisabled}
+        onPress={runMutation}
+      />
+    </>
+  );
+}
+
+export function RaffleDetailScreen({ params: { raffleId } }: ScreenProps<'RaffleDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { role, email } = useMember();
+  const raffleResult = useCachedDocument(raffleCollection, raffleId);
+  const entryResult = useOwnEntry(raffleId);
+  const raffle = raffleResult.value;
+  const { entry } = entryResult;
+  // Her entry still has the title and prize when she is offline or her VIP has lapsed.
+  const summary = raffle ?? (entry && { ...entry, id: raffleId });
+  if (summary === undefined)
+    return <RafflePlaceholder state={raffle === null ? entryResult : raffleResult} />;
+
+  return (
+    <StackScreen
+      title={t('raffles.detail.title')}
+      headerActions={
+        role === 'admin' && (
+          <IconButton
+            icon={ShieldCheck}
+            label={t('raffles.admin.manage')}
+            onPress={() => openScreen('AdminRaffle', { raffleId })}
+          />
+        )
+      }
+      footer={raffle && raffle.status !== 'drawn' && <EntryFooter raffle={raffle} entry={entry} />}
+    >
+      <ScrollContent>
+        {entry?.result === 'won' ? (
+          <>
+            <WinnerCard entry={entry} />
+            <Notice tone="accent" icon={Mail} message={t('raffles.winner.nextStep', { email })} />
+          </>
+        ) : (
+          <RaffleCover raffle={summary}>
+            {raffle?.vipOnly && <VipBadge />}
+            {entry && <EntryBadge entry={entry} />}
+          </RaffleCover>
+        )}
+        {entry?.result === 'lost' && <Notice tone="neutral" icon={Info} message={t('raffles.detail.lost')} />}
+        {raffle === null && entry?.result === 'pending' && (
+          <>
+            <Notice tone="warning" icon={Crown} message={t('raffles.detail.vipLapsed')} />
+            <Button label={t('vip.upgrade')} onPress={() => openScreen('VipUpgrade')} />
+          </>
+        )}
+        {raffle && <RaffleFacts raffle={raffle} entry={entry} />}
+        {raffle && <RaffleRules raffle={raffle} />}
+      </ScrollContent>
+    </StackScreen>
+  );
+}
