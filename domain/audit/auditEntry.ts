@@ -36,3 +36,8 @@ export const auditEntrySchema = z.object({
 });
 export type AuditEntry = z.infer<typeof auditEntrySchema>;
 export const auditCollection = defineCollection('auditLog', auditEntrySchema);
+
+/** Whether the `targetId` of an entry with `action` is a member id. */
+export function isMemberAction(action: AuditEntry['action']): boolean {
+  return action.startsWith('member_') || action.startsWith('admin_');
+}

@@ -2,7 +2,7 @@ import { PAGE_SIZE, type QueryFilter, type QuerySpec } from '../collection';
 import { memberCollection, type Member } from '../members/member';
 import { referralCollection, type Referral } from './referral';
 
-export const MEMBER_FILTERS = ['all', 'active', 'suspended', 'admins'] as const;
+export const MEMBER_FILTERS = ['all', 'active', 'admins', 'suspended'] as const;
 export type MemberFilter = (typeof MEMBER_FILTERS)[number];
 
 const MEMBER_FILTER_CONDITIONS: Record<MemberFilter, QueryFilter<Member>[]> = {

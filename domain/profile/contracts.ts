@@ -1,9 +1,14 @@
 import { z } from 'zod';
 
 import { defineCallable } from '../callable';
-import { createLineSchema, emptySchema, MAX_NAME_LENGTH } from '../fields';
+import { createLineSchema, emptySchema, MAX_NAME_LENGTH, mediaUrlSchema } from '../fields';
 import { localeSchema } from '../locale';
 import { notificationSettingsSchema } from '../notifications/settings';
+
+export const profileFormSchema = z.object({
+  firstName: createLineSchema(MAX_NAME_LENGTH),
+  photoUrl: mediaUrlSchema.nullable(),
+});
 
 /** Changes only the fields that are present. */
 export const updateProfileContract = defineCallable({
@@ -11,7 +16,7 @@ export const updateProfileContract = defineCallable({
   access: 'account',
   input: z
     .strictObject({
-      firstName: createLineSchema(MAX_NAME_LENGTH),
+      ...profileFormSchema.shape,
       locale: localeSchema,
       biometricLock: z.boolean(),
       notificationSettings: notificationSettingsSchema,

@@ -1,4 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { t } from 'i18next';
 import { Platform, Share } from 'react-native';
 
@@ -8,6 +8,11 @@ import { runSystemPrompt } from '@/lib/systemPrompt';
 export async function copyText(text: string): Promise<void> {
   const isCopied = await setStringAsync(text);
   if (!isCopied) throw new Error('The clipboard rejected the write.');
+}
+
+/** iOS asks for permission to paste, and returns an empty string when it is denied. */
+export function readClipboardText(): Promise<string> {
+  return runSystemPrompt(() => getStringAsync());
 }
 
 /** Opens the share sheet. A browser copies the link instead, and says so. */

@@ -2,7 +2,7 @@ import type { LegalPages } from './legalPage';
 
 export const ENGLISH_LEGAL_PAGES: LegalPages = {
   terms: {
-    title: 'Terms of membership',
+    title: 'Terms of use',
     introduction: 'Mimoza is a private club for women. You accept these terms when you apply to join.',
     sections: [
       {
@@ -102,7 +102,7 @@ export const ENGLISH_LEGAL_PAGES: LegalPages = {
       },
       {
         heading: 'What is deleted',
-        body: 'Your profile, messages, pictures, listings, raffle entries, passkeys and notifications are removed at once. Your tickets stop working and their seats are released.',
+        body: 'Your profile, messages, pictures, listings, raffle entries, passkeys and notifications are removed at once. Your tickets stop working and their seats are released. An order for an event that hasn’t started is refunded if you still hold all its tickets.',
       },
       {
         heading: 'What is kept',

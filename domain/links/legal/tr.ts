@@ -2,7 +2,7 @@ import type { LegalPages } from './legalPage';
 
 export const TURKISH_LEGAL_PAGES: LegalPages = {
   terms: {
-    title: 'Üyelik koşulları',
+    title: 'Kullanım koşulları',
     introduction:
       'Mimoza, kadınlara özel bir kulüptür. Üyelik için başvurduğunda bu koşulları kabul etmiş olursun.',
     sections: [
@@ -103,7 +103,7 @@ export const TURKISH_LEGAL_PAGES: LegalPages = {
       },
       {
         heading: 'Neler silinir?',
-        body: 'Profilin, mesajların, görsellerin, ilanların, çekiliş katılımların, geçiş anahtarların ve bildirimlerin hemen silinir. Biletlerin geçersiz olur ve yerlerin başkalarına açılır.',
+        body: 'Profilin, mesajların, görsellerin, ilanların, çekiliş katılımların, geçiş anahtarların ve bildirimlerin hemen silinir. Biletlerin geçersiz olur ve yerlerin başkalarına açılır. Henüz başlamamış bir etkinliğin siparişi, biletlerin tamamı hâlâ sendeyse iade edilir.',
       },
       {
         heading: 'Neler kalır?',

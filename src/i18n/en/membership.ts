@@ -1,12 +1,21 @@
 export const membership = {
   waiting: {
     title: 'Waiting for approval',
-    message: 'We’ll email you as soon as the club has read your application.',
+    message: 'Thank you for applying, {{name}}. The club opens here by itself as soon as you’re approved.',
+    received: 'Application received',
+    review: 'An admin will read it',
+    reviewDetail: 'We’ll send the decision to {{email}}.',
   },
   suspended: {
     title: 'Your membership is suspended',
-    message: 'If you think this is a mistake, write to {{email}}.',
+    message:
+      'Events, tickets and conversations are closed to you for now. If you think this is a mistake, tell us.',
   },
+  declined: {
+    title: 'We couldn’t approve your application',
+    message: 'Thank you for your interest in Mimoza. If you think this is a mistake, tell us.',
+  },
+  reason: 'Reason: {{reason}}',
   refusals: {
     last_admin: 'The club needs at least one admin. Make another member an admin first.',
     admin_must_be_active: 'Only an active member can become an admin.',

@@ -3,9 +3,17 @@ export const profile = {
   security: 'Sign-in and security',
   preferences: 'Preferences',
   language: 'Language',
+  edit: {
+    title: 'Edit profile',
+    photo: 'Photo',
+    firstName: 'First name',
+    visibility: 'Members see your first name and photo.',
+    emailVisibility: 'You sign in with this address. Only admins can see it.',
+  },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
     message: 'Your saved tickets are removed from this device until you sign in again.',
+    inactiveMessage: 'You can sign in again at any time with your email address.',
   },
 };

@@ -1,10 +1,13 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
 import { ScrollContent, StackScreen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import type { ScreenProps } from '@/lib/routes';
+import { openScreen } from '@/lib/routes/navigation';
 
 export function AdminHomeScreen({ renderSlot }: ScreenProps<'AdminHome'>): ReactNode {
   const { t } = useTranslation();
@@ -15,7 +18,15 @@ export function AdminHomeScreen({ renderSlot }: ScreenProps<'AdminHome'>): React
           <RowGroup>{renderSlot('adminQueueRows', {})}</RowGroup>
         </Section>
         <Section title={t('admin.management')}>
-          <RowGroup>{renderSlot('adminManagementRows', {})}</RowGroup>
+          <RowGroup>
+            {renderSlot('adminManagementRows', {})}
+            <ListRow
+              icon={ClipboardList}
+              title={t('admin.audit.title')}
+              subtitle={t('admin.audit.summary')}
+              onPress={() => openScreen('AuditLog')}
+            />
+          </RowGroup>
         </Section>
       </ScrollContent>
     </StackScreen>

@@ -9,6 +9,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { ScreenProps } from '@/lib/routes';
 import { LEGAL_PAGES } from '@domain/links/legal/legalPages';
 
+import { SupportContact } from '../components/SupportContact';
+
 export function LegalPageScreen({ params }: ScreenProps<'LegalPage'>): ReactNode {
   const { locale } = useFormatters();
   const { title, introduction, sections } = LEGAL_PAGES[locale][params.pageName];
@@ -26,6 +28,7 @@ export function LegalPageScreen({ params }: ScreenProps<'LegalPage'>): ReactNode
             </AppText>
           </Column>
         ))}
+        <SupportContact />
       </ScrollContent>
     </StackScreen>
   );

@@ -1,21 +1,23 @@
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
-import { SignOutButton } from '@/features/profile';
-import { getServices } from '@/lib/services';
+import { SupportContact } from '@/features/links';
 import { useMember } from '@/lib/session/sessionStore';
+import { getMembershipState } from '@domain/membership/membershipState';
+
+import { InactiveMemberScreen } from '../components/InactiveMemberScreen';
 
 export function SuspendedScreen(): ReactNode {
   const { t } = useTranslation();
-  const { statusReason } = useMember();
-  const message = t('membership.suspended.message', { email: getServices().settings.supportEmail });
+  const member = useMember();
+  const state = getMembershipState(member) === 'declined' ? 'declined' : 'suspended';
   return (
-    <EmptyState icon={ShieldAlert} tone="warning" title={t('membership.suspended.title')} message={message}>
-      <Notice message={statusReason} tone="warning" />
-      <SignOutButton />
-    </EmptyState>
+    <InactiveMemberScreen title={t(`membership.${state}.title`)} message={t(`membership.${state}.message`)}>
+      {member.statusReason !== null && (
+        <Notice message={t('membership.reason', { reason: member.statusReason })} tone="warning" />
+      )}
+      <SupportContact />
+    </InactiveMemberScreen>
   );
 }

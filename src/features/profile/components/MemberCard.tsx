@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,10 +8,12 @@ import { Avatar } from '@/components/Avatar';
 import { VipBadge } from '@/components/Badge';
 import { cardStyles } from '@/components/Card';
 import { CoverArt } from '@/components/CoverArt';
+import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsVip } from '@/hooks/useIsVip';
+import { openScreen } from '@/lib/routes/navigation';
 import { useMember } from '@/lib/session/sessionStore';
 
 export function MemberCard(): ReactNode {
@@ -38,6 +41,12 @@ export function MemberCard(): ReactNode {
             })}
           </AppText>
         </Column>
+        <IconButton
+          icon={Pencil}
+          label={t('profile.edit.title')}
+          hasBackground
+          onPress={() => openScreen('EditProfile')}
+        />
       </Row>
     </CoverArt>
   );

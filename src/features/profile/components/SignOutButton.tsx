@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { useMutation } from '@/hooks/useMutation';
 import { requestConfirmation } from '@/lib/overlays/confirmation';
 import { signOut } from '@/lib/session/sessionActions';
+import { getMember } from '@/lib/session/sessionStore';
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation();
@@ -13,7 +14,9 @@ export function SignOutButton(): ReactNode {
     async () => {
       const isConfirmed = await requestConfirmation({
         title: t('profile.signOut.title'),
-        message: t('profile.signOut.message'),
+        message: t(
+          getMember()?.status === 'active' ? 'profile.signOut.message' : 'profile.signOut.inactiveMessage',
+        ),
         confirmLabel: t('profile.signOut.action'),
         isDestructive: true,
       });

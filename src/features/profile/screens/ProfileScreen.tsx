@@ -6,6 +6,8 @@ import { RowGroup } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { ScrollContent, TabScreen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { AccountSection } from '@/features/account';
+import { InviteCodeCard, LegalSection } from '@/features/links';
 import type { ScreenProps } from '@/lib/routes';
 import { openScreen } from '@/lib/routes/navigation';
 import { useMember } from '@/lib/session/sessionStore';
@@ -21,6 +23,7 @@ export function ProfileScreen({ renderSlot }: ScreenProps<'Profile'>): ReactNode
     <TabScreen>
       <ScrollContent>
         <MemberCard />
+        <InviteCodeCard />
         {role === 'admin' && (
           <RowGroup>
             <ListRow
@@ -41,6 +44,8 @@ export function ProfileScreen({ renderSlot }: ScreenProps<'Profile'>): ReactNode
             {renderSlot('preferenceRows', {})}
           </RowGroup>
         </Section>
+        <LegalSection />
+        <AccountSection />
         <SignOutButton />
       </ScrollContent>
     </TabScreen>
