@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { en } from '@/i18n/en';
 
@@ -44,4 +44,18 @@ export async function addVirtualAuthenticator(page: Page) {
       isUserVerified: true,
     },
   });
+}
+
+/** Answers the next call of `callableName` as the server does once the sign-in is over 10 minutes old. */
+export async function refuseStaleSignIn(page: Page, callableName: string) {
+  const error = { status: 'FAILED_PRECONDITION', details: { reason: 'recent_sign_in_required' } };
+  await page.route(`**/${callableName}`, (route) => route.fulfill({ status: 400, json: { error } }), {
+    times: 1,
+  });
+}
+
+export async function expectSignedIn(page: Page, email: string) {
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('mimoza/v1/device/member') ?? ''))
+    .toContain(email);
 }

@@ -37,7 +37,7 @@ export function renderMail(content: MailContent): MailMessage {
   const { to, locale, subject, heading, body, code, action, footnote } = content;
   const { accent, background, border, surface, textMuted, textPrimary, textSecondary } = BRAND_COLORS;
   const html = `<!doctype html>
-<html lang="${locale}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"></head>
+<html lang="${locale}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><meta name="color-scheme" content="dark"><title>${escapeHtml(heading)}</title></head>
 <body style="margin:0;padding:24px 16px;background:${background};font:15px/1.5 Helvetica,Arial,sans-serif">
 <div style="max-width:432px;margin:auto;padding:28px 24px 8px;border:1px solid ${border};border-radius:16px;background:${surface}">
 ${renderBlock('Mimoza', `padding-bottom:16px;border-bottom:1px solid ${accent};font:600 26px Georgia,serif;color:${accent}`)}
