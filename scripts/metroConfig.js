@@ -7,6 +7,8 @@ function createMetroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
+  // The web build serves the QR decoder itself.
+  config.resolver.assetExts.push('wasm');
   return config;
 }
 

@@ -5,6 +5,7 @@ import { fakeBillingFeature } from './billing';
 import { fakePaymentsFeature } from './payments';
 import { fakePushFeature } from './push';
 import { schedulerFeature } from './scheduler';
+import { transactionBaselineFeature } from './transactionBaseline';
 
 export const DEV_FEATURES: readonly ServerFeature[] = [
   ...SERVER_FEATURES,
@@ -12,4 +13,5 @@ export const DEV_FEATURES: readonly ServerFeature[] = [
   fakePaymentsFeature,
   fakePushFeature,
   schedulerFeature,
+  transactionBaselineFeature,
 ];

@@ -1,3 +1,5 @@
 import type { RefusalCodes } from '../callable';
 
-export const checkInRefusals = {} as const satisfies RefusalCodes;
+export const checkInRefusals = {
+  too_many_unsynced_scans: 'failed-precondition',
+} as const satisfies RefusalCodes;

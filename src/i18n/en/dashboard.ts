@@ -1,1 +1,31 @@
-export const dashboard = {};
+export const dashboard = {
+  organiser: 'Organiser',
+  title: 'Dashboard',
+  summary: 'Tickets, guests and arrivals',
+  scanner: 'Door scanner',
+  scannerSummary: 'Works without signal',
+  openScanner: 'Open door scanner',
+  duplicate: 'Duplicate event',
+  conflicts_one: '{{count}} conflict',
+  conflicts_other: '{{count}} conflicts',
+  statistics: {
+    tickets: 'Tickets',
+    revenue: 'Revenue',
+    seatsLeft: 'Seats left',
+    checkedIn: 'Checked in',
+    refunds: 'Refunds',
+    waitlist: 'On the waitlist',
+  },
+  arrivals: {
+    title: 'Arrivals',
+    peak: 'Peak: {{arrivalCount, number}} ({{time}})',
+    empty: 'The chart starts with the first check-in.',
+  },
+  export: {
+    action: 'Export',
+    title: 'Export the guest list',
+    message: 'A CSV file with names, emails and check-in times. Where will you open it?',
+    comma: { title: 'Excel in English', subtitle: 'Commas; also for Numbers and Google Sheets' },
+    semicolon: { title: 'Excel in Turkish', subtitle: 'Semicolons; also for most of Europe' },
+  },
+};

@@ -2,5 +2,5 @@ export type CheckInRoutes = {
   EventDashboard: { eventId: string };
   DoorScanner: { eventId: string };
   GuestList: { eventId: string };
-  ScanLog: { eventId: string; filter?: string };
+  ScanLog: { eventId: string };
 };

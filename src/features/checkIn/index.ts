@@ -1,0 +1,2 @@
+export { DoorScreen } from './components/DoorScreen';
+export { GuestSearch } from './components/GuestSearch';

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { defineMemberCache } from '@/lib/storage/memberStorage';
+import { useStoredValue } from '@/lib/storage/storedValue';
+import { eventSchema, hasEventEnded, type ClubEvent } from '@domain/events/event';
+
+/** Kept apart from the result cache, which could evict the one event that the door needs offline. */
+export const doorEvents = defineMemberCache('doorEvents', z.array(eventSchema), []);
+
+/** The events that are under way or start within a day. */
+export function useDoorEvents(): ClubEvent[] {
+  const now = useCurrentTime();
+  return useStoredValue(doorEvents).filter((event) => !hasEventEnded(event, now));
+}
