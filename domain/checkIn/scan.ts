@@ -29,7 +29,6 @@ export const scanSchema = z.object({
   isManual: z.boolean().default(false),
   isOffline: z.boolean().default(false),
   scannedAt: instantSchema,
-  updatedAt: instantSchema,
   expiresAt: instantSchema,
 });
 export type Scan = z.infer<typeof scanSchema>;

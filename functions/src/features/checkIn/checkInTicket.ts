@@ -65,7 +65,6 @@ function createScan(
     isManual: request.qrText === null,
     isOffline: request.scannedOfflineAt !== null,
     scannedAt,
-    updatedAt: now,
     expiresAt: addMilliseconds(now, SCAN_RETENTION_MS),
   };
 }
@@ -80,7 +79,7 @@ async function recordScan(
   if (scan.outcome === 'checked_in' && state.ticketState !== undefined) {
     batch.update(
       getReference(firestore, ticketCollection, state.ticketState.ticket.id),
-      { ...getCheckInState(scan), updatedAt: scan.updatedAt },
+      { ...getCheckInState(scan), updatedAt: getCurrentTime() },
       { lastUpdateTime: state.ticketState.updateTime },
     );
   }
@@ -93,7 +92,7 @@ function getCheckInState(scan: Scan): { status: 'checked_in'; checkedInAt: Date;
 }
 
 async function replayScan(
-  { firestore, getCurrentTime }: DeferredCallerContext,
+  { firestore }: DeferredCallerContext,
   request: ScanRequest,
   scan: Scan,
 ): Promise<void> {
@@ -105,7 +104,6 @@ async function replayScan(
     await getReference(firestore, scanCollection, scan.id).update({
       category: 'conflict',
       isOffline: true,
-      updatedAt: getCurrentTime(),
     });
   }
 }

@@ -16,12 +16,11 @@ export const undoCheckIn: Handler<typeof undoCheckInContract> = async (context, 
       scanId === null
         ? undefined
         : (await transaction.get(getReference(firestore, scanCollection, scanId))).data();
-    const updatedAt = getCurrentTime();
     if (scan?.ticketId === ticketId && (scan.category === 'admitted' || scan.category === 'conflict')) {
-      transaction.update(getReference(firestore, scanCollection, scan.id), { category: 'undone', updatedAt });
+      transaction.update(getReference(firestore, scanCollection, scan.id), { category: 'undone' });
     }
     if (ticket?.status === 'checked_in' && ticket.checkInScanId === scanId) {
-      transaction.update(ticketReference, { ...NOT_CHECKED_IN, updatedAt });
+      transaction.update(ticketReference, { ...NOT_CHECKED_IN, updatedAt: getCurrentTime() });
       recordAuditEntry(context, transaction, {
         action: 'check_in_undone',
         targetId: ticketId,
