@@ -9,5 +9,6 @@ export const destinationSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('raffle'), raffleId: idSchema }),
   z.object({ type: z.literal('business'), businessId: idSchema }),
   z.object({ type: z.literal('wallet') }),
+  z.object({ type: z.literal('inbox') }),
 ]);
 export type Destination = z.infer<typeof destinationSchema>;

@@ -15,6 +15,9 @@ export function getChromiumOptions(extraArgs: string[] = []): LaunchOptions {
       '--disable-component-update',
       '--disable-sync',
       '--disable-gpu',
+      // No request can leave this computer.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+      '--no-proxy-server',
       ...extraArgs,
     ],
   };

@@ -1,21 +1,10 @@
-import { LOOPBACK_HOST } from '@dev/environment';
-import { postCallable } from '@dev/stack/emulatorClient';
-import { TEST_LOGINS, TEST_PASSWORD, type TestLoginName } from '@dev/testLogins';
+import { fetchTestIdToken, postCallable } from '@dev/stack/emulatorClient';
+import type { TestLoginName } from '@dev/testLogins';
 import type { CallableContract, CallableRequest, CallableResponse } from '@domain/callable';
 import { testEnvironment } from '@test/environment';
 
-export async function fetchIdToken(loginName: TestLoginName): Promise<string> {
-  const url = `http://${LOOPBACK_HOST}:${testEnvironment.getPort('auth')}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=test`;
-  const response = await fetch(url, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({
-      email: TEST_LOGINS[loginName].email,
-      password: TEST_PASSWORD,
-      returnSecureToken: true,
-    }),
-  });
-  return (await response.json()).idToken;
+export function fetchIdToken(loginName: TestLoginName) {
+  return fetchTestIdToken(testEnvironment, loginName);
 }
 
 /** Calls a function over HTTP as a test login; `null` is a guest. */

@@ -15,6 +15,9 @@ import { testEnvironment } from '@test/environment';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', ''];
 
+/** Firestore's transport requests this image after a dropped connection. Chromium's resolver rules fail it. */
+const CONNECTIVITY_PROBE_PATTERN = /^https?:\/\/www\.google\.com\/images\/cleardot\.gif/;
+
 /** Signs in through the dev panel. */
 export async function signInAs(page: Page, loginName: TestLoginName) {
   await page.getByRole('button', { name: 'Dev panel' }).click();
@@ -61,6 +64,7 @@ export const test = base.extend<TestFixtures, { server: Dependencies }>({
       contexts.push(context);
       context.on('weberror', (webError) => violations.push(`Uncaught error: ${webError.error().stack}`));
       context.on('request', (request) => {
+        if (CONNECTIVITY_PROBE_PATTERN.test(request.url())) return;
         if (!LOOPBACK_HOSTNAMES.includes(new URL(request.url()).hostname))
           violations.push(`External request: ${request.url()}`);
       });

@@ -1,9 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useIsAppActive } from '@/hooks/useIsAppActive';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { logError } from '@/lib/logging';
-import { useSessionStore } from '@/lib/session/sessionStore';
 import { raiseBrightness } from '@/platform/brightness';
 
 let lastChange = Promise.resolve();
@@ -17,10 +15,7 @@ function enqueueChange(changeBrightness: () => Promise<void>): void {
 
 /** Full brightness while a QR code is in view. */
 export function useRaisedBrightness(showsQrCode: boolean): void {
-  const isFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
-  const isLocked = useSessionStore((state) => state.isLocked);
-  const isRaised = showsQrCode && isFocused && isAppActive && !isLocked;
+  const isRaised = useIsScreenVisible() && showsQrCode;
   useEffect(() => {
     if (!isRaised) return undefined;
     let restoreBrightness: (() => Promise<void>) | undefined;
