@@ -12,7 +12,7 @@ const BLOSSOM_COLORS = [
 ];
 
 /** A PNG of golden blossoms on a blue gradient. */
-export function renderSamplePhoto(): Uint8Array {
+export function renderSamplePhoto(): Buffer {
   const image = new PNG({ width: WIDTH, height: HEIGHT });
   function blendPixel(x: number, y: number, color: number[], opacity: number): void {
     if (x >= WIDTH || y < 0 || opacity <= 0) return;
