@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { conversationSchema, type Conversation } from '@domain/chat/conversation';
 import { messageSchema, type Message } from '@domain/chat/message';
-import { addMilliseconds, DAY_MS } from '@domain/time/durations';
+import { addMilliseconds, DAY_MS, SECOND_MS } from '@domain/time/durations';
 
 /** A group owned by the first participant unless `overrides` say otherwise. */
 export function buildConversation(
@@ -33,4 +33,19 @@ export function buildMessage(
     createdAt: new Date(),
     ...overrides,
   });
+}
+
+/** "Message 1" to "Message <messageCount>", one second apart and ending just before now. */
+export function buildMessageSequence(
+  messageCount: number,
+  fields: Pick<Message, 'conversationId' | 'senderId'>,
+): Message[] {
+  const now = new Date();
+  return Array.from({ length: messageCount }, (_, index) =>
+    buildMessage({
+      ...fields,
+      body: `Message ${index + 1}`,
+      createdAt: addMilliseconds(now, (index - messageCount) * SECOND_MS),
+    }),
+  );
 }

@@ -11,7 +11,9 @@ it('abbreviates to one line without splitting a surrogate pair', () => {
 
 it('lists a private conversation for the other member from its first message', () => {
   const conversation = buildConversation({ kind: 'private', participantIds: ['defne', 'elif'] });
-  const lastMessage = createMessagePreview(buildMessage({ conversationId: conversation.id, senderId: 'defne' }));
+  const lastMessage = createMessagePreview(
+    buildMessage({ conversationId: conversation.id, senderId: 'defne' }),
+  );
   expect(isListedFor(conversation, 'defne')).toBe(true);
   expect(isListedFor(conversation, 'elif')).toBe(false);
   expect(isListedFor({ ...conversation, lastMessage }, 'elif')).toBe(true);

@@ -21,11 +21,15 @@ it('counts the messages after the latest read, for any order and repetition of u
     fc.property(fc.array(updateArbitrary), (updates) => {
       const result = updates.reduce(
         (state, { isRead, epochMs }) =>
-          isRead ? markReadUntil(state, new Date(epochMs)) : addUnreadMessage(state, buildUnreadMessage(epochMs)),
+          isRead
+            ? markReadUntil(state, new Date(epochMs))
+            : addUnreadMessage(state, buildUnreadMessage(epochMs)),
         participant,
       );
       const lastReadMs = Math.max(0, ...updates.filter(({ isRead }) => isRead).map(({ epochMs }) => epochMs));
-      const expectedTimes = new Set(updates.map(({ epochMs }) => epochMs).filter((epochMs) => epochMs > lastReadMs));
+      const expectedTimes = new Set(
+        updates.map(({ epochMs }) => epochMs).filter((epochMs) => epochMs > lastReadMs),
+      );
       expect(result.unreadCount).toBe(expectedTimes.size);
     }),
   );

@@ -26,13 +26,15 @@ defineTour('chat thread', async ({ openApp, captureScreen, text: { chat, common 
 
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, chat.composer.addPhoto).click();
-  await (await fileChooser).setFiles({ name: 'room.png', mimeType: 'image/png', buffer: renderSamplePhoto() });
+  await (
+    await fileChooser
+  ).setFiles({ name: 'room.png', mimeType: 'image/png', buffer: renderSamplePhoto() });
   await getButton(page, chat.composer.removePhoto).waitFor();
   await getField(page, chat.composer.label).fill('The ferry was late again. '.repeat(78));
   await captureScreen(page, 'chat-composer');
 });
 
-defineTour('chat groups', async ({ openApp, captureScreen, text: { chat, common } }) => {
+defineTour('chat groups', async ({ openApp, captureScreen, text: { chat } }) => {
   const page = await openApp('standard', { path: '/chat/gala-table/details' });
   await getText(page, 'Priya').waitFor();
   await captureScreen(page, 'chat-group-details');
@@ -46,7 +48,6 @@ defineTour('chat groups', async ({ openApp, captureScreen, text: { chat, common 
   await captureScreen(page, 'chat-private-thread');
   await getButton(page, chat.details.title.private).click();
   await captureScreen(page, 'chat-private-details');
-  await getButton(page, common.back).click();
 });
 
 defineTour('first conversation', async ({ openApp, captureScreen, text: { chat } }) => {

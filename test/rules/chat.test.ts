@@ -37,14 +37,19 @@ function sendMessage(actor, conversationId, overrides = {}) {
 }
 
 async function listAllowedActors(sendRequest) {
-  const results = await Promise.all(ALL_ACTORS.map((actor) => isAllowed(sendRequest(getClient(actor), actor))));
+  const results = await Promise.all(
+    ALL_ACTORS.map((actor) => isAllowed(sendRequest(getClient(actor), actor))),
+  );
   return ALL_ACTORS.filter((_, index) => results[index]);
 }
 
 beforeAll(async () => {
   const participantIds = [...ACTIVE_PARTICIPANTS, 'suspended'];
   await writeConversation('group', participantIds);
-  await writeFixture('conversations/group/messages/first', buildMessage({ conversationId: 'group', senderId: 'member' }));
+  await writeFixture(
+    'conversations/group/messages/first',
+    buildMessage({ conversationId: 'group', senderId: 'member' }),
+  );
   for (const id of participantIds)
     await writeFixture(`conversations/group/participants/${id}`, createParticipant('group', id, new Date()));
   const upload = { ownerId: 'member', purpose: 'chat', conversationId: 'group' };
@@ -65,9 +70,16 @@ describe('access', () => {
   });
 
   it.each([
-    ['her conversations', (client) => client.collection('conversations').where('participantIds', 'array-contains', 'member').get()],
+    [
+      'her conversations',
+      (client) =>
+        client.collection('conversations').where('participantIds', 'array-contains', 'member').get(),
+    ],
     ['her participant document', (client) => client.doc('conversations/group/participants/member').get()],
-    ['her participant documents', (client) => client.collectionGroup('participants').where('memberId', '==', 'member').get()],
+    [
+      'her participant documents',
+      (client) => client.collectionGroup('participants').where('memberId', '==', 'member').get(),
+    ],
   ])('lets only the member read %s', async (_, sendRequest) => {
     expect(await listAllowedActors(sendRequest)).toEqual(['member']);
   });
@@ -75,14 +87,32 @@ describe('access', () => {
   it.each([
     ['list all conversations', (client) => client.collection('conversations').get()],
     ['list messages across conversations', (client) => client.collectionGroup('messages').get()],
-    ['read a suspended participant', (client) => client.doc('conversations/group/participants/suspended').get()],
-    ['create a conversation', (client, actor) => client.collection('conversations').add({ participantIds: [actor] })],
-    ['join a conversation', (client, actor) => client.doc('conversations/group').update({ participantIds: [actor] })],
+    [
+      'read a suspended participant',
+      (client) => client.doc('conversations/group/participants/suspended').get(),
+    ],
+    [
+      'create a conversation',
+      (client, actor) => client.collection('conversations').add({ participantIds: [actor] }),
+    ],
+    [
+      'join a conversation',
+      (client, actor) => client.doc('conversations/group').update({ participantIds: [actor] }),
+    ],
     ['delete a conversation', (client) => client.doc('conversations/group').delete()],
-    ['write a participant', (client, actor) => client.doc(`conversations/group/participants/${actor}`).set({ memberId: actor })],
-    ['overwrite a message', (client, actor) => client.doc('conversations/group/messages/first').set(buildFields(actor, 'group'))],
+    [
+      'write a participant',
+      (client, actor) => client.doc(`conversations/group/participants/${actor}`).set({ memberId: actor }),
+    ],
+    [
+      'overwrite a message',
+      (client, actor) => client.doc('conversations/group/messages/first').set(buildFields(actor, 'group')),
+    ],
     ['delete a message', (client) => client.doc('conversations/group/messages/first').delete()],
-    ['use a malformed message id', (client, actor) => client.doc('conversations/group/messages/a b').set(buildFields(actor, 'group'))],
+    [
+      'use a malformed message id',
+      (client, actor) => client.doc('conversations/group/messages/a b').set(buildFields(actor, 'group')),
+    ],
   ])('lets nobody %s', async (_, sendRequest) => {
     expect(await listAllowedActors(sendRequest)).toEqual([]);
   });
@@ -111,7 +141,8 @@ describe('access', () => {
 
   it('stops private messages in both directions after a block, but not group messages', async () => {
     const pair = ['vip', 'lapsedVip'];
-    const listSenders = (conversationId) => listAllowedActors((_, actor) => sendMessage(actor, conversationId));
+    const listSenders = (conversationId) =>
+      listAllowedActors((_, actor) => sendMessage(actor, conversationId));
     await writeConversation('private', pair, 'private');
     await writeConversation('reversed', pair.toReversed(), 'private');
     await writeConversation('shared', pair);

@@ -30,7 +30,9 @@ export async function createChatServer() {
     return server.addMember({ id, firstName, ...overrides });
   }
 
-  const [defne, elif, nil] = await Promise.all(['Defne', 'Elif', 'Nil'].map((name) => addMemberWithDevice(name)));
+  const [defne, elif, nil] = await Promise.all(
+    ['Defne', 'Elif', 'Nil'].map((name) => addMemberWithDevice(name)),
+  );
   const { conversationId } = await server.callFunction(createConversationContract, defne, {
     kind: 'group',
     name: 'Gala table',
@@ -65,7 +67,11 @@ export async function createChatServer() {
       return message;
     },
     async uploadImage(owner: Member) {
-      const input = { requestId: crypto.randomUUID(), path: `conversations/${conversationId}`, base64: '/9j/4AAQ' };
+      const input = {
+        requestId: crypto.randomUUID(),
+        path: `conversations/${conversationId}`,
+        base64: '/9j/4AAQ',
+      };
       return (await server.callFunction(uploadMediaContract, owner, input)).url;
     },
     readConversation: (id = conversationId) => server.readDocument(conversationCollection, id),

@@ -30,7 +30,10 @@ describe('createConversation', () => {
       startPrivateConversation(server, elif, defne),
     ]);
     expect(second).toEqual(first);
-    expect((await server.readConversation(first.conversationId)).participantIds.sort()).toEqual(['defne', 'elif']);
+    expect((await server.readConversation(first.conversationId)).participantIds.sort()).toEqual([
+      'defne',
+      'elif',
+    ]);
     expect(await server.readUnreadCounts(first.conversationId)).toEqual({ defne: 0, elif: 0 });
   });
 
@@ -45,7 +48,12 @@ describe('createConversation', () => {
 
   it('creates one group per caller and requestId, with a clean name and no repeated member', async () => {
     const { defne, elif, ...server } = await createChatServer();
-    const input = { kind: 'group', name: '  Kitap\n Kulübü ', memberIds: ['nil', 'defne', 'nil'], requestId: randomUUID() };
+    const input = {
+      kind: 'group',
+      name: '  Kitap\n Kulübü ',
+      memberIds: ['nil', 'defne', 'nil'],
+      requestId: randomUUID(),
+    };
     const groupKey = await server.callFunction(createConversationContract, defne, input);
     expect(await server.callFunction(createConversationContract, defne, input)).toEqual(groupKey);
     expect(await server.callFunction(createConversationContract, elif, input)).not.toEqual(groupKey);
@@ -72,7 +80,9 @@ describe('createConversation', () => {
   it('gives one refusal for an unknown, inactive or blocking member', async () => {
     const { defne, elif, ...server } = await createChatServer();
     await server.callFunction(blockMemberContract, elif, { memberId: defne.id });
-    const inactiveMembers = await Promise.all(['pending', 'suspended'].map((status) => server.addMember({ status })));
+    const inactiveMembers = await Promise.all(
+      ['pending', 'suspended'].map((status) => server.addMember({ status })),
+    );
     for (const peer of [{ id: 'unknown' }, ...inactiveMembers, elif])
       await expectRefusal(startPrivateConversation(server, defne, peer), 'chat_member_unavailable');
     await expectRefusal(startPrivateConversation(server, elif, defne), 'chat_member_blocked');
@@ -96,7 +106,10 @@ describe('group management', () => {
       await server.callFunction(contract, defne, input);
       await server.callFunction(contract, defne, input);
     }
-    expect(await server.readConversation()).toMatchObject({ name: 'Table 5', participantIds: ['defne', 'elif', 'ece'] });
+    expect(await server.readConversation()).toMatchObject({
+      name: 'Table 5',
+      participantIds: ['defne', 'elif', 'ece'],
+    });
     expect(await server.readUnreadCounts()).toEqual({ defne: 0, elif: 1, ece: 0 });
   });
 
@@ -120,7 +133,8 @@ describe('group management', () => {
     await server.sendMessage(defne, { imageUrl: await server.uploadImage(defne) });
     const messages = Array.from({ length: 320 }, () => buildMessage({ conversationId, senderId: elif.id }));
     await server.addDocuments(getMessageCollection(conversationId), messages);
-    for (const member of [defne, elif]) await server.callFunction(leaveConversationContract, member, { conversationId });
+    for (const member of [defne, elif])
+      await server.callFunction(leaveConversationContract, member, { conversationId });
     await server.runJob('purgeAbandonedConversations');
     expect(await server.readMessages()).toHaveLength(321);
 

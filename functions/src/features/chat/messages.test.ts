@@ -53,7 +53,10 @@ describe('distributeMessage', () => {
   it('sends no push to a muted, blocking or suspended member', async () => {
     const { defne, elif, nil, conversationId, ...server } = await createChatServer();
     await Promise.all(['Olivia', 'Ece'].map((name) => server.addMemberWithDevice(name)));
-    await server.callFunction(addGroupMembersContract, defne, { conversationId, memberIds: ['olivia', 'ece'] });
+    await server.callFunction(addGroupMembersContract, defne, {
+      conversationId,
+      memberIds: ['olivia', 'ece'],
+    });
     await server.addMemberWithDevice('Olivia', { status: 'suspended' });
     await server.callFunction(setConversationMutedContract, elif, { conversationId, muted: true });
     await server.callFunction(blockMemberContract, nil, { memberId: defne.id });
@@ -66,7 +69,10 @@ describe('distributeMessage', () => {
 
   it('writes a push in the recipient’s language, and hides the text if she chose that', async () => {
     const { defne, ...server } = await createChatServer();
-    await server.addMemberWithDevice('Elif', { locale: 'tr', notificationSettings: { showsMessageText: false } });
+    await server.addMemberWithDevice('Elif', {
+      locale: 'tr',
+      notificationSettings: { showsMessageText: false },
+    });
     const privateKey = await server.callFunction(createConversationContract, defne, {
       kind: 'private',
       memberIds: ['elif'],
@@ -96,20 +102,29 @@ describe('distributeMessage', () => {
     const [excessMember, ...members] = Array.from({ length: MAX_GROUP_SIZE - 2 }, () => buildMember());
     await writeMembers(server.firestore, [excessMember, ...members]);
     const addMembers = (addedMembers) =>
-      server.callFunction(addGroupMembersContract, defne, { conversationId, memberIds: addedMembers.map(({ id }) => id) });
+      server.callFunction(addGroupMembersContract, defne, {
+        conversationId,
+        memberIds: addedMembers.map(({ id }) => id),
+      });
     await addMembers(members);
     await expectRefusal(addMembers([excessMember]), 'group_full');
 
     await server.sendMessage(defne);
 
-    expect(Object.values(await server.readUnreadCounts()).filter((count) => count === 1)).toHaveLength(MAX_GROUP_SIZE - 1);
+    expect(Object.values(await server.readUnreadCounts()).filter((count) => count === 1)).toHaveLength(
+      MAX_GROUP_SIZE - 1,
+    );
   });
 });
 
 describe('markConversationRead', () => {
   it('leaves a newer message unread, and never moves back', async () => {
     const { defne, elif, conversationId, ...server } = await createChatServer();
-    const messages = [await server.sendMessage(defne), await server.sendMessage(defne), await server.sendMessage(defne)];
+    const messages = [
+      await server.sendMessage(defne),
+      await server.sendMessage(defne),
+      await server.sendMessage(defne),
+    ];
     for (const { id } of [messages[1], messages[0]])
       await server.callFunction(markConversationReadContract, elif, { conversationId, messageId: id });
     await server.runTrigger(messages[1]);
@@ -129,7 +144,9 @@ describe('markConversationRead', () => {
 describe('deleteMessage', () => {
   it('leaves a tombstone, and removes the image, preview text and unread count', async () => {
     const { defne, conversationId, ...server } = await createChatServer();
-    const { id, clientMessageId } = await server.sendMessage(defne, { imageUrl: await server.uploadImage(defne) });
+    const { id, clientMessageId } = await server.sendMessage(defne, {
+      imageUrl: await server.uploadImage(defne),
+    });
     await server.callFunction(deleteMessageContract, defne, { conversationId, messageId: id });
     await server.callFunction(deleteMessageContract, defne, { conversationId, messageId: id });
 
@@ -154,7 +171,8 @@ describe('deleteMessage', () => {
     const { defne, elif, conversationId, ...server } = await createChatServer();
     const admin = await server.addMember({ role: 'admin' });
     const { id } = await server.sendMessage(elif);
-    const deleteAs = (caller, messageId) => server.callFunction(deleteMessageContract, caller, { conversationId, messageId });
+    const deleteAs = (caller, messageId) =>
+      server.callFunction(deleteMessageContract, caller, { conversationId, messageId });
     await expectRefusal(deleteAs(defne, id), 'owner_required');
     await expectRefusal(deleteAs(elif, 'unknown'), 'message_not_found');
     await expectRefusal(deleteAs(admin, id), 'conversation_not_found');
@@ -164,7 +182,10 @@ describe('deleteMessage', () => {
 describe('member data', () => {
   it('exports and erases her messages, also in a conversation that she has left', async () => {
     const { defne, elif, conversationId, ...server } = await createChatServer();
-    const privateKey = await server.callFunction(createConversationContract, elif, { kind: 'private', memberIds: ['nil'] });
+    const privateKey = await server.callFunction(createConversationContract, elif, {
+      kind: 'private',
+      memberIds: ['nil'],
+    });
     await server.sendMessage(defne, { body: 'From Defne' });
     await server.sendMessage(elif, { body: 'In the group' });
     await server.sendMessage(elif, { ...privateKey, body: 'In private' });

@@ -3,10 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { DocumentLoader } from '@/components/DocumentLoader';
 import { EmptyState } from '@/components/EmptyState';
-import { LoadPlaceholder } from '@/components/LoadPlaceholder';
-import { ScrollContent, StackScreen } from '@/components/Screen';
-import { useCachedDocument } from '@/hooks/useCachedDocument';
 import { openTab } from '@/lib/routes/navigation';
 import { useMember } from '@/lib/session/sessionStore';
 import { conversationCollection, type Conversation } from '@domain/chat/conversation';
@@ -22,29 +20,30 @@ interface ConversationLoaderProps {
 export function ConversationLoader({ conversationId, children }: ConversationLoaderProps): ReactNode {
   const { t } = useTranslation();
   const memberId = useMember().id;
-  const state = useCachedDocument(conversationCollection, conversationId);
-  if (state.value?.participantIds.includes(memberId)) return children(state.value);
   return (
-    <StackScreen title={t('common.tabs.Chat')}>
-      <ScrollContent>
-        <LoadPlaceholder state={state} />
-        {state.status === 'ready' && (
-          <>
-            <EmptyState
-              icon={MessageCircleOff}
-              title={t('chat.unavailable.title')}
-              message={t('chat.unavailable.message')}
-            >
-              <Button
-                label={t('chat.unavailable.action')}
-                variant="secondary"
-                onPress={() => openTab('Chat')}
-              />
-            </EmptyState>
-            <RefusedMessageRows isConversationIncluded={(id) => id === conversationId} />
-          </>
-        )}
-      </ScrollContent>
-    </StackScreen>
+    <DocumentLoader
+      collection={conversationCollection}
+      documentId={conversationId}
+      title={t('common.tabs.Chat')}
+      isVisible={({ participantIds }) => participantIds.includes(memberId)}
+      notFoundState={
+        <>
+          <EmptyState
+            icon={MessageCircleOff}
+            title={t('chat.unavailable.title')}
+            message={t('chat.unavailable.message')}
+          >
+            <Button
+              label={t('chat.unavailable.action')}
+              variant="secondary"
+              onPress={() => openTab('Chat')}
+            />
+          </EmptyState>
+          <RefusedMessageRows isConversationIncluded={(id) => id === conversationId} />
+        </>
+      }
+    >
+      {children}
+    </DocumentLoader>
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/form/FormFields';
-import { Notice } from '@/components/Notice';
+import { SubmitButton } from '@/components/form/SubmitButton';
 import { Sheet } from '@/components/Sheet';
 import { useFormSubmit, useZodForm } from '@/hooks/useZodForm';
 import { groupFieldsSchema } from '@domain/chat/contracts';
@@ -35,13 +34,7 @@ function GroupNameForm({
         enterKeyHint="done"
         onSubmitEditing={() => submission.runMutation()}
       />
-      <Notice message={submission.errorMessage} />
-      <Button
-        label={submitLabel}
-        isLoading={submission.isPending}
-        isDisabled={submission.isDisabled}
-        onPress={submission.runMutation}
-      />
+      <SubmitButton label={submitLabel} mutation={submission} />
     </>
   );
 }

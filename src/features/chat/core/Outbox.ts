@@ -109,7 +109,11 @@ export class Outbox {
     } catch (error) {
       logError(`Sending message ${clientMessageId}`, error);
       if (!isTransientError(error)) {
-        this.patchEntries((other) => other.clientMessageId === clientMessageId, { status: 'refused' });
+        // The upload can expire before she retries.
+        this.patchEntries((other) => other.clientMessageId === clientMessageId, {
+          status: 'refused',
+          imageUrl: null,
+        });
         return true;
       }
       this.patchEntries((other) => other.conversationId === conversationId && other.status === 'queued', {

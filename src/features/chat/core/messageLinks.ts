@@ -1,8 +1,14 @@
-import { tokenize } from 'linkifyjs';
+import { registerCustomProtocol, tokenize } from 'linkifyjs';
 
 import { runInBackground } from '@/lib/logging';
+import { openScreen } from '@/lib/routes/navigation';
+import { getServices } from '@/lib/services';
 import { openExternalUrl } from '@/platform/externalUrl';
 import { isMailUrl, isWebUrl } from '@domain/externalUrl';
+import { parseInvitationLink } from '@domain/links/invitation';
+
+// linkifyjs accepts a scheme only before its first use.
+for (const scheme of ['app', 'mimoza']) registerCustomProtocol(scheme);
 
 interface TextSegment {
   text: string;
@@ -11,6 +17,8 @@ interface TextSegment {
 }
 
 function createLinkAction(url: string): TextSegment['openLink'] {
+  const eventId = parseInvitationLink(url, getServices().settings.linkOrigin)?.eventId;
+  if (eventId) return () => openScreen('EventDetail', { eventId });
   return isWebUrl(url) || isMailUrl(url)
     ? () => runInBackground('Opening a link', openExternalUrl(url))
     : null;

@@ -3,7 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
+import { SubmitButton } from '@/components/form/SubmitButton';
 import { Notice } from '@/components/Notice';
 import { StackScreen } from '@/components/Screen';
 import { useMutation } from '@/hooks/useMutation';
@@ -40,15 +40,10 @@ export function AddGroupMembersScreen({
           title={t('chat.group.addMembers')}
           subtitle={name ?? undefined}
           footer={
-            <>
-              <Notice message={addition.errorMessage} />
-              <Button
-                label={t('chat.group.addCount', { count: memberIds.length })}
-                isLoading={addition.isPending}
-                isDisabled={addition.isDisabled || memberIds.length === 0}
-                onPress={addition.runMutation}
-              />
-            </>
+            <SubmitButton
+              label={t('chat.group.addCount', { count: memberIds.length })}
+              mutation={{ ...addition, isDisabled: addition.isDisabled || memberIds.length === 0 }}
+            />
           }
         >
           <GroupMemberPicker
