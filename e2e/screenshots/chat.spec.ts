@@ -1,5 +1,7 @@
-import { renderSamplePhoto } from '@dev/seed/chatImage';
+import { blockMemberContract } from '@domain/moderation/contracts';
 
+import { callAs } from '../support/api';
+import { chooseImage } from '../support/images';
 import { getButton, getField, getText } from '../support/locators';
 import { defineTour } from '../support/screenshots';
 
@@ -24,17 +26,22 @@ defineTour('chat thread', async ({ openApp, captureScreen, text: { chat, common 
   await captureScreen(page, 'chat-unsent-options');
   await getButton(page, common.close).click();
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, chat.composer.addPhoto).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'room.png', mimeType: 'image/png', buffer: renderSamplePhoto() });
+  await chooseImage(getButton(page, chat.composer.addPhoto));
   await getButton(page, chat.composer.removePhoto).waitFor();
   await getField(page, chat.composer.label).fill('The ferry was late again. '.repeat(78));
   await captureScreen(page, 'chat-composer');
+  await getField(page, chat.composer.label).clear();
+  await getButton(page, chat.composer.send).click();
+  await page.context().setOffline(false);
+  await getButton(page, chat.message.notSentRetry).first().waitFor({ state: 'hidden' });
+  await getText(page, 'Save me a seat').click();
+  await getButton(page, chat.message.delete).click();
+  await getButton(page, common.delete).click();
+  await getText(page, chat.message.deleted).waitFor();
+  await captureScreen(page, 'chat-thread-deleted');
 });
 
-defineTour('chat groups', async ({ openApp, captureScreen, text: { chat } }) => {
+defineTour('chat groups', async ({ openApp, captureScreen, text: { chat, common } }) => {
   const page = await openApp('standard', { path: '/chat/gala-table/details' });
   await getText(page, 'Priya').waitFor();
   await captureScreen(page, 'chat-group-details');
@@ -48,6 +55,10 @@ defineTour('chat groups', async ({ openApp, captureScreen, text: { chat } }) => 
   await captureScreen(page, 'chat-private-thread');
   await getButton(page, chat.details.title.private).click();
   await captureScreen(page, 'chat-private-details');
+  await callAs('standard', blockMemberContract, { memberId: 'amara-okafor' });
+  await getButton(page, common.back).click();
+  await getText(page, chat.thread.blocked).waitFor();
+  await captureScreen(page, 'chat-thread-blocked');
 });
 
 defineTour('first conversation', async ({ openApp, captureScreen, text: { chat } }) => {

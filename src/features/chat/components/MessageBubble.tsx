@@ -105,6 +105,7 @@ export function MessageBubble({
       {!isImageOnly && (
         <AppText
           color={isDeleted ? 'textMuted' : isOwn ? 'onAccent' : 'textPrimary'}
+          // React Native announces pressable text as a link by default.
           accessibilityRole="text"
           suppressHighlighting
           onPress={isDeleted ? undefined : openOptions}

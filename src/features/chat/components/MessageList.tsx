@@ -4,9 +4,10 @@ import { useState, type ReactElement, type ReactNode, type RefObject } from 'rea
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { layoutStyles } from '@/components/Layout';
+import { ListCell } from '@/components/ListCell';
+import { MutationButton } from '@/components/MutationButton';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Mutation } from '@/hooks/useMutation';
 import { useMember } from '@/lib/session/sessionStore';
@@ -71,6 +72,7 @@ export function MessageList({
           row.type === 'message' && row.message.senderId === memberId ? 'own' : row.type
         }
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         initialScrollIndex={initialRowIndex}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={hasOlderMessages ? olderPageLoad.runMutation : null}
@@ -79,14 +81,12 @@ export function MessageList({
         ListHeaderComponent={
           <View style={styles.header}>
             {hasOlderMessages && (
-              <Button
+              <MutationButton
                 label={t(
                   olderPageLoad.errorMessage === null ? 'chat.thread.showOlder' : 'chat.thread.retryOlder',
                 )}
                 variant="text"
-                isLoading={olderPageLoad.isPending}
-                isDisabled={olderPageLoad.isDisabled}
-                onPress={olderPageLoad.runMutation}
+                mutation={olderPageLoad}
               />
             )}
           </View>

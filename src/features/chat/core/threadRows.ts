@@ -41,6 +41,17 @@ interface ThreadContent {
   timeZone: string;
 }
 
+/** Formatting a date is slow on Hermes, and the rows are rebuilt for every new message. */
+const localDateCache = new WeakMap<Date, { timeZone: string; date: string }>();
+
+function getLocalDate(instant: Date, timeZone: string): string {
+  const cachedEntry = localDateCache.get(instant);
+  if (cachedEntry?.timeZone === timeZone) return cachedEntry.date;
+  const { date } = convertToLocalDateTime(instant, timeZone);
+  localDateCache.set(instant, { timeZone, date });
+  return date;
+}
+
 export function getMessageKey(senderId: string, clientMessageId: string): string {
   return `${senderId}/${clientMessageId}`;
 }
@@ -93,7 +104,7 @@ export function buildThreadRows(content: ThreadContent): {
   let currentDay = '';
   for (const message of listVisibleMessages(content)) {
     // An unsent message can be older than the stored ones above it.
-    const day = convertToLocalDateTime(message.createdAt, timeZone).date;
+    const day = getLocalDate(message.createdAt, timeZone);
     if (day > currentDay) {
       rows.push({ type: 'day', key: day, date: message.createdAt });
       currentDay = day;

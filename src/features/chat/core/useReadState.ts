@@ -1,12 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useCachedDocument } from '@/hooks/useCachedDocument';
-import { useIsAppActive } from '@/hooks/useIsAppActive';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { callFunction } from '@/lib/backend/callFunction';
 import { useIsOffline } from '@/lib/connection';
 import { logError } from '@/lib/logging';
-import { useMember, useSessionStore } from '@/lib/session/sessionStore';
+import { useMember } from '@/lib/session/sessionStore';
 import { markConversationReadContract } from '@domain/chat/contracts';
 import type { Message } from '@domain/chat/message';
 import { getParticipantCollection } from '@domain/chat/participant';
@@ -44,10 +43,8 @@ export function useReadState(
   if (unreadRange === null && lastReadAt !== undefined && liveMessages !== null)
     setUnreadRange({ lastReadAt, newestCreatedAt: liveMessages.at(-1)?.createdAt ?? lastReadAt });
 
-  const isFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
-  const isLocked = useSessionStore((state) => state.isLocked);
-  const canReport = !useIsOffline() && isFocused && isAppActive && !isLocked;
+  const isScreenVisible = useIsScreenVisible();
+  const canReport = !useIsOffline() && isScreenVisible;
   const hasUnreadMessages =
     lastReadAt !== undefined &&
     (participant.value?.unreadCount !== 0 ||

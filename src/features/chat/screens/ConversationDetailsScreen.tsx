@@ -10,10 +10,10 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { VipBadge } from '@/components/Badge';
-import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
 import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
+import { MutationButton } from '@/components/MutationButton';
 import { Hint } from '@/components/Notice';
 import { ScrollContent, StackScreen } from '@/components/Screen';
 import { SwitchRow } from '@/components/SwitchRow';
@@ -73,12 +73,11 @@ function LeaveButton({ conversation: { id, kind } }: { conversation: Conversatio
     await callFunction(leaveConversationContract, { conversationId: id });
   });
   return (
-    <Button
+    <MutationButton
       label={t(`chat.details.leave.${kind}.action`)}
       variant="danger"
       icon={LogOut}
-      isDisabled={departure.isDisabled}
-      onPress={departure.runMutation}
+      mutation={departure}
     />
   );
 }
