@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createIssue, createLineSchema, emailSchema } from './fields';
 import type { RefusalReason } from './refusals';
 
-export const MAX_URL_LENGTH = 1000;
+const MAX_URL_LENGTH = 1000;
 
 const WEB_SCHEME_PATTERN = /^https?:\/\//i;
 const MAIL_SCHEME_PATTERN = /^mailto:/i;
@@ -21,7 +21,7 @@ export function isMailUrl(url: string): boolean {
 /** Reads a typed link, whose scheme defaults to `https:`, or returns `null`. */
 function parseWebUrl(text: string): string | null {
   const candidate = (isWebUrl(text) ? text : `https://${text}`)
-    .replace(/[.,;]$/, '')
+    .replace(/[.,;]+$/, '')
     // IDNA maps a Turkish keyboard's `İ` to two code points, which names another host.
     .replace(/\/\/[^/?#]*/, (authority) => authority.replaceAll('İ', 'i'));
   if (/\s/.test(candidate) || !URL.canParse(candidate)) return null;

@@ -1,3 +1,13 @@
-import type { Seeder } from './seeder';
+import { businessCollection } from '@domain/directory/business';
+import { jobCollection } from '@domain/jobs/job';
 
-export const seedListings: Seeder = () => Promise.resolve();
+import { SAMPLE_BUSINESSES } from './businesses';
+import { SAMPLE_JOBS } from './jobs';
+import { writeDocuments, type Seeder } from './seeder';
+
+export const seedListings: Seeder = async ({ firestore }) => {
+  await Promise.all([
+    writeDocuments(firestore, jobCollection, Object.values(SAMPLE_JOBS)),
+    writeDocuments(firestore, businessCollection, Object.values(SAMPLE_BUSINESSES)),
+  ]);
+};

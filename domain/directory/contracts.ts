@@ -64,6 +64,6 @@ export const approveBusinessContract = defineCallable({
 export const hideBusinessContract = defineCallable({
   name: 'hideBusiness',
   access: 'admin',
-  input: businessIdSchema.extend({ reason: moderationReasonSchema }),
+  input: businessIdSchema.extend({ reason: makeNullable(moderationReasonSchema) }),
   output: emptySchema,
 });

@@ -50,6 +50,6 @@ export const setJobStatusContract = defineCallable({
 export const removeJobContract = defineCallable({
   name: 'removeJob',
   access: 'admin',
-  input: jobIdSchema.extend({ reason: moderationReasonSchema }),
+  input: jobIdSchema.extend({ reason: makeNullable(moderationReasonSchema) }),
   output: emptySchema,
 });

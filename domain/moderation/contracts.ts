@@ -13,7 +13,7 @@ import { makeOptionalText } from '../optionalText';
 import { REPORT_REASONS, reportTargetTypeSchema, resolutionSchema } from './report';
 
 /** An admin's explanation, which the affected member reads. Blank text means none. */
-export const moderationReasonSchema = makeNullable(makeOptionalText(createLineSchema(300)));
+export const moderationReasonSchema = makeOptionalText(createLineSchema(300));
 
 export const blockMemberContract = defineCallable({
   name: 'blockMember',
@@ -49,6 +49,10 @@ export const createReportContract = defineCallable({
 export const resolveReportContract = defineCallable({
   name: 'resolveReport',
   access: 'admin',
-  input: z.object({ reportId: idSchema, resolution: resolutionSchema, reason: moderationReasonSchema }),
+  input: z.object({
+    reportId: idSchema,
+    resolution: resolutionSchema,
+    reason: makeNullable(moderationReasonSchema),
+  }),
   output: emptySchema,
 });

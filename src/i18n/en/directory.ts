@@ -1,6 +1,7 @@
 export const directory = {
   title: 'Directory',
   search: 'Search businesses',
+  browse: 'Browse the directory',
   allCategories: 'All',
   add: 'Add your business',
   addSummary: 'Let members find and support you',
@@ -26,6 +27,7 @@ export const directory = {
   notFound: { title: 'Business not found', message: 'This listing isn’t in the directory right now.' },
   form: {
     editTitle: 'Edit listing',
+    owner: 'Owner: {{name}}',
     logo: 'Logo (optional)',
     name: 'Business name',
     category: 'Category',

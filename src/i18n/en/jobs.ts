@@ -1,6 +1,7 @@
 export const jobs = {
   title: 'Jobs',
   search: 'Search jobs',
+  browse: 'See open jobs',
   post: 'Post a job',
   remote: 'Remote',
   filters: { all: 'All', remote: 'Remote', own: 'My posts' },
@@ -44,7 +45,7 @@ export const jobs = {
     title: 'Job title',
     company: 'Company',
     location: 'Location',
-    remoteHint: 'The job can be done from anywhere',
+    remoteHint: 'Work from anywhere',
     description: 'Description',
     descriptionHint: 'The role, who it suits and, if you can, the pay.',
     applyContact: 'Email or link to apply',

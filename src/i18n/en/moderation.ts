@@ -19,6 +19,7 @@ export const moderation = {
   },
   blocked: {
     title: 'Blocked members',
+    hint: 'You don’t see their messages, and they can’t message you privately.',
     none: 'None',
     count_one: '{{count}} member',
     count_other: '{{count}} members',
@@ -73,6 +74,11 @@ export const moderation = {
     suspended: 'Suspended',
     resolved: 'Report resolved',
     outcomes: { remove: 'Removed', suspend: 'Member suspended', dismiss: 'Dismissed' },
+  },
+  notFound: {
+    title: 'Report not found',
+    message:
+      'A report is deleted {{days}} days after it’s resolved, or when the reported member deletes her account.',
   },
   reason: { label: 'Reason (optional)', hint: 'She will see this.' },
   remove: {

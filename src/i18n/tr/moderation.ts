@@ -21,6 +21,7 @@ export const moderation: Catalogue['moderation'] = {
   },
   blocked: {
     title: 'Engellenen üyeler',
+    hint: 'Bu üyelerin mesajlarını görmezsin, onlar da sana özel mesaj gönderemez.',
     none: 'Yok',
     count_one: '{{count}} üye',
     count_other: '{{count}} üye',
@@ -78,6 +79,11 @@ export const moderation: Catalogue['moderation'] = {
     suspended: 'Askıda',
     resolved: 'Şikâyet sonuçlandırıldı',
     outcomes: { remove: 'Kaldırıldı', suspend: 'Üyelik askıya alındı', dismiss: 'Reddedildi' },
+  },
+  notFound: {
+    title: 'Şikâyet bulunamadı',
+    message:
+      'Şikâyetler sonuçlandıktan {{days}} gün sonra ya da şikâyet edilen üye hesabını silince kaldırılır.',
   },
   reason: { label: 'Gerekçe (isteğe bağlı)', hint: 'Üye bu açıklamayı görecek.' },
   remove: {

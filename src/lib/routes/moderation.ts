@@ -1,1 +1,5 @@
-export type ModerationRoutes = Record<never, never>;
+export type ModerationRoutes = {
+  BlockedMembers: undefined;
+  Reports: undefined;
+  ReportDetail: { reportId: string };
+};

@@ -48,7 +48,8 @@ export const saveBusiness: Handler<typeof saveBusinessContract> = async (
     if (storedBusiness === undefined) {
       if (ownerId !== null) await assertOwnerEligible(firestore, transaction, ownerId);
     } else if (isDeepStrictEqual(storedBusiness, { ...storedBusiness, ...fields })) {
-      return storedBusiness;
+      // The owner of a hidden listing may resubmit it unchanged, as after repairing her website.
+      if (isAdmin || storedBusiness.status !== 'hidden') return storedBusiness;
     }
     const writeLogo = await attachMedia(context, transaction, {
       ownerId: caller.id,

@@ -8,10 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Badge, VipBadge } from '@/components/Badge';
-import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
 import { Column, layoutStyles, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
+import { MutationButton } from '@/components/MutationButton';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Skeleton } from '@/components/Skeleton';
@@ -47,13 +47,7 @@ function MemberDetails({ profile, onReport }: { profile: Profile; onReport: () =
         </Row>
       </Column>
       {!isSelf && !isBlocked && (
-        <Button
-          label={t('moderation.member.message')}
-          icon={MessageCircle}
-          isLoading={messaging.isPending}
-          isDisabled={messaging.isDisabled}
-          onPress={messaging.runMutation}
-        />
+        <MutationButton mutation={messaging} label={t('moderation.member.message')} icon={MessageCircle} />
       )}
       {!isSelf && (
         <RowGroup>

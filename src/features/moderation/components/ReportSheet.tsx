@@ -5,12 +5,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
 import { FormSelectField, FormTextField } from '@/components/form/FormFields';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { FormSheet } from '@/components/FormSheet';
 import { ListRow } from '@/components/ListRow';
-import { Hint, Notice } from '@/components/Notice';
-import { Sheet } from '@/components/Sheet';
+import { Hint } from '@/components/Notice';
 import { useFormSubmit, useZodForm } from '@/hooks/useZodForm';
 import { callFunction } from '@/lib/backend/callFunction';
 import { showToast } from '@/lib/overlays/toast';
@@ -26,14 +26,18 @@ export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose
   const { field: reasonField } = useController({ control, name: 'reason' });
   const reasonOptions = REPORT_REASONS.map((value) => ({ value, label: t(`moderation.reasons.${value}`) }));
 
-  const { runMutation, isPending, isDisabled, errorMessage } = useFormSubmit(form, async (fields) => {
+  const submission = useFormSubmit(form, async (fields) => {
     const { hasBlocked } = await callFunction(createReportContract, { ...target, ...fields, requestId });
     onClose();
     showToast(t(hasBlocked ? 'moderation.report.sentAndBlocked' : 'moderation.report.sent'));
   });
 
   return (
-    <Sheet title={t(`moderation.report.titles.${target.targetType}`)} onClose={onClose}>
+    <FormSheet
+      hasUnsavedText={form.formState.dirtyFields.details === true && !submission.isPending}
+      title={t(`moderation.report.titles.${target.targetType}`)}
+      onClose={onClose}
+    >
       {reasonField.value === null ? (
         <>
           <AppText color="textSecondary">{t('moderation.report.question')}</AppText>
@@ -59,15 +63,9 @@ export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose
             multiline
           />
           {isBlockingReport(target) && <Hint icon={Ban} message={t('moderation.report.blockHint')} />}
-          <Notice message={errorMessage} />
-          <Button
-            label={t('moderation.report.send')}
-            isLoading={isPending}
-            isDisabled={isDisabled}
-            onPress={runMutation}
-          />
+          <SubmitButton mutation={submission} label={t('moderation.report.send')} />
         </>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
