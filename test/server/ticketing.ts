@@ -19,7 +19,7 @@ import {
   refundOrderContract,
   transferTicketContract,
 } from '@domain/ticketing/contracts';
-import { orderCollection } from '@domain/ticketing/order';
+import { DELETED_MEMBER_ID, orderCollection } from '@domain/ticketing/order';
 import { waitlistEntryCollection } from '@domain/ticketing/waitlistEntry';
 import { getHolderCollection, isTicketConfirmed, ticketCollection } from '@domain/tickets/ticket';
 
@@ -120,7 +120,9 @@ export async function expectConsistentSeats(fixture: EventFixture) {
   const countByStatus = (status: string) =>
     [...tickets, ...entries].filter((document) => document.status === status).length;
   const confirmedTickets = tickets.filter(isTicketConfirmed);
-  const attendeeIds = [...new Set(confirmedTickets.map(({ memberId }) => memberId))].sort();
+  const attendeeIds = [...new Set(confirmedTickets.map(({ memberId }) => memberId))]
+    .filter((memberId) => memberId !== DELETED_MEMBER_ID)
+    .sort();
 
   expect(event).toMatchObject({
     confirmedSeatCount: confirmedTickets.length,
