@@ -79,7 +79,8 @@ function buildBooking(
       isGuest: index > 0,
       status: TICKET_STATUSES[status],
       issuedAt: status === 'failed' ? null : createdAt,
-      updatedAt: createdAt,
+      // A door that cached an earlier seed fetches only the tickets that changed since.
+      updatedAt: new Date(),
       ...(!isFreeEvent(event) && {
         kind: 'paid',
         orderId: id,

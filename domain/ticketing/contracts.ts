@@ -13,7 +13,7 @@ import {
 } from '../fields';
 import { MAX_ORDER_QUANTITY } from './order';
 
-export const MAX_HOLDER_MESSAGE_LENGTH = 1000;
+const MAX_HOLDER_MESSAGE_LENGTH = 1000;
 
 const eventIdInputSchema = z.object({ eventId: idSchema });
 const orderIdInputSchema = z.object({ orderId: idSchema });

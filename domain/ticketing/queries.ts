@@ -87,14 +87,6 @@ export function buildRefundsByStatusQuery(eventId: string, refundStatus: RefundS
   return createOrderQuery(['eventId', '==', eventId], ['refundStatus', '==', refundStatus]);
 }
 
-export function buildLatestRefundQuery(eventId: string): QuerySpec<Order> {
-  return {
-    ...createOrderQuery(['eventId', '==', eventId], ['refundedAt', '>', new Date(0)]),
-    orderBy: [['refundedAt', 'desc']],
-    limit: 1,
-  };
-}
-
 export function buildExpiredOrdersQuery(now: Date): QuerySpec<Order> {
   return {
     ...createOrderQuery(['status', '==', 'created'], ['expiresAt', '<=', now]),

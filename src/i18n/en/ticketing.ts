@@ -1,4 +1,94 @@
 export const ticketing = {
+  orders: {
+    title: 'Orders',
+    filters: { all: 'All', paid: 'Paid', refunds: 'Refunds', failing: 'Failed refunds' },
+    states: {
+      created: 'Awaiting payment',
+      paid: 'Paid',
+      failed: 'Not paid',
+      refund_queued: 'Refunding',
+      refund_failing: 'Refund failed',
+      refunded: 'Refunded',
+    },
+    ticketCount_one: '{{count}} ticket',
+    ticketCount_other: '{{count}} tickets',
+    empty: {
+      all: { title: 'No orders yet', message: 'An order appears here as soon as a member checks out.' },
+      paid: { title: 'No paid orders', message: 'Choose All to see unpaid and refunded orders too.' },
+      refunds: { title: 'No refunds', message: 'Open a paid order to refund it.' },
+      failing: {
+        title: 'No failed refunds',
+        message: 'If a refund doesn’t go through, you can retry it here.',
+      },
+    },
+  },
+  order: {
+    title: 'Order',
+    details: {
+      email: 'Buyer’s email',
+      createdAt: 'Ordered on',
+      failureReason: 'Why it closed',
+      refundReason: 'Reason for refund',
+      refundedAt: 'Refunded on',
+      processorRef: 'Payment reference',
+    },
+    failureReasons: {
+      expired: 'Not paid in time',
+      declined: 'The payment was declined',
+      cancelled: 'The buyer cancelled it',
+      event_cancelled: 'The event was cancelled',
+      processor_error: 'The payment page couldn’t be opened',
+    },
+    refundReasons: {
+      event_cancelled: 'The event was cancelled',
+      admin_request: 'An admin’s decision',
+      late_payment: 'Paid after the order had closed',
+      account_deleted: 'The buyer deleted her account',
+    },
+  },
+  refund: {
+    action: 'Refund order',
+    confirmTitle: 'Refund this order?',
+    confirmMessage_one:
+      'The buyer gets her money back, and the ticket stops working even if it was transferred. This can’t be undone.',
+    confirmMessage_other:
+      'The buyer gets her money back, and the {{count}} tickets stop working even if they were transferred. This can’t be undone.',
+    confirm: 'Refund {{amount}}',
+    failing_one: 'The payment provider didn’t accept this refund. We keep retrying automatically.',
+    failing_other:
+      'The payment provider hasn’t accepted this refund in {{count}} attempts. We keep retrying automatically.',
+    retry: 'Retry now',
+  },
+  message: {
+    title: 'Message ticket holders',
+    label: 'Message',
+    placeholder: 'Where to enter, what to bring…',
+    hint: 'Everyone with a ticket gets it in the app, and by push and email if she has them on.',
+    send: 'Send message',
+    confirmTitle: 'Send to all ticket holders?',
+    confirmMessage: 'You can’t edit or take back a message once it’s sent.',
+    confirm: 'Send',
+    sent: 'Message sent',
+  },
+  cancellation: {
+    action: 'Cancel event',
+    confirmTitle: 'Cancel this event?',
+    confirmMessage: {
+      free: 'Every RSVP is cancelled, and everyone who is going or on the waitlist is told. This can’t be undone.',
+      paid: 'Sales stop, every ticket is cancelled and every payment is refunded in full. Everyone who is going or on the waitlist is told. This can’t be undone.',
+    },
+    keep: 'Keep event',
+    done: 'Event cancelled',
+  },
+  progress: {
+    running: 'Refunding orders',
+    complete: 'Refunds complete',
+    summary_one: '{{refundedCount, number}} of {{count, number}} order refunded.',
+    summary_other: '{{refundedCount, number}} of {{count, number}} orders refunded.',
+    hint: 'This continues if you close the app.',
+    failing_one: '{{count, number}} refund failed',
+    failing_other: '{{count, number}} refunds failed',
+  },
   refusals: {
     sold_out: 'This event is sold out.',
     seats_reserved: 'The remaining seats are reserved for other members. They may come back.',

@@ -1,6 +1,99 @@
 import type { Catalogue } from '../en';
 
 export const ticketing: Catalogue['ticketing'] = {
+  orders: {
+    title: 'Siparişler',
+    filters: { all: 'Tümü', paid: 'Ödenenler', refunds: 'İadeler', failing: 'Başarısız iadeler' },
+    states: {
+      created: 'Ödeme bekleniyor',
+      paid: 'Ödendi',
+      failed: 'Ödenmedi',
+      refund_queued: 'İade ediliyor',
+      refund_failing: 'İade başarısız',
+      refunded: 'İade edildi',
+    },
+    ticketCount_one: '{{count}} bilet',
+    ticketCount_other: '{{count}} bilet',
+    empty: {
+      all: { title: 'Henüz sipariş yok', message: 'Bir üye ödemeye geçtiğinde siparişi burada görünür.' },
+      paid: {
+        title: 'Ödenmiş sipariş yok',
+        message: 'Ödenmeyen ve iade edilen siparişler için Tümü filtresini seç.',
+      },
+      refunds: { title: 'İade yok', message: 'İade yapmak için ödenmiş bir siparişi aç.' },
+      failing: {
+        title: 'Başarısız iade yok',
+        message: 'Bir iade gerçekleşmezse buradan yeniden deneyebilirsin.',
+      },
+    },
+  },
+  order: {
+    title: 'Sipariş',
+    details: {
+      email: 'Alıcının e-postası',
+      createdAt: 'Sipariş tarihi',
+      failureReason: 'Kapanma nedeni',
+      refundReason: 'İade nedeni',
+      refundedAt: 'İade tarihi',
+      processorRef: 'Ödeme referansı',
+    },
+    failureReasons: {
+      expired: 'Süresi içinde ödenmedi',
+      declined: 'Ödeme reddedildi',
+      cancelled: 'Alıcı vazgeçti',
+      event_cancelled: 'Etkinlik iptal edildi',
+      processor_error: 'Ödeme sayfası açılamadı',
+    },
+    refundReasons: {
+      event_cancelled: 'Etkinlik iptal edildi',
+      admin_request: 'Yönetici kararı',
+      late_payment: 'Sipariş kapandıktan sonra ödendi',
+      account_deleted: 'Alıcı hesabını sildi',
+    },
+  },
+  refund: {
+    action: 'Ücreti iade et',
+    confirmTitle: 'Ücret iade edilsin mi?',
+    confirmMessage_one:
+      'Ücret alıcıya geri ödenir. Bilet, devredilmiş olsa bile geçersiz olur. Bu işlem geri alınamaz.',
+    confirmMessage_other:
+      'Ücret alıcıya geri ödenir. Siparişteki {{count}} bilet, devredilmiş olsa bile geçersiz olur. Bu işlem geri alınamaz.',
+    confirm: '{{amount}} iade et',
+    failing_one: 'Ödeme kuruluşu bu iadeyi kabul etmedi. Otomatik olarak denemeye devam ediyoruz.',
+    failing_other:
+      'Ödeme kuruluşu bu iadeyi {{count}} denemede de kabul etmedi. Otomatik olarak denemeye devam ediyoruz.',
+    retry: 'Şimdi yeniden dene',
+  },
+  message: {
+    title: 'Bilet sahiplerine mesaj',
+    label: 'Mesaj',
+    placeholder: 'Giriş nereden, yanlarında ne getirsinler…',
+    hint: 'Bileti olan herkese uygulamada ulaşır; ayarları açıksa bildirim ve e-posta da gider.',
+    send: 'Mesajı gönder',
+    confirmTitle: 'Tüm bilet sahiplerine gönderilsin mi?',
+    confirmMessage: 'Gönderdiğin mesajı düzenleyemez ya da geri alamazsın.',
+    confirm: 'Gönder',
+    sent: 'Mesaj gönderildi',
+  },
+  cancellation: {
+    action: 'Etkinliği iptal et',
+    confirmTitle: 'Etkinlik iptal edilsin mi?',
+    confirmMessage: {
+      free: 'Ayrılan tüm yerler iptal edilir; katılımcılara ve bekleme listesindekilere haber verilir. Bu işlem geri alınamaz.',
+      paid: 'Satış durur, tüm biletler iptal edilir ve ödemelerin tamamı iade edilir. Katılımcılara ve bekleme listesindekilere haber verilir. Bu işlem geri alınamaz.',
+    },
+    keep: 'Vazgeç',
+    done: 'Etkinlik iptal edildi',
+  },
+  progress: {
+    running: 'İadeler sürüyor',
+    complete: 'İadeler tamamlandı',
+    summary_one: '{{refundedCount, number}} / {{count, number}} sipariş iade edildi.',
+    summary_other: '{{refundedCount, number}} / {{count, number}} sipariş iade edildi.',
+    hint: 'Uygulamayı kapatsan da devam eder.',
+    failing_one: '{{count, number}} iade başarısız oldu',
+    failing_other: '{{count, number}} iade başarısız oldu',
+  },
   refusals: {
     sold_out: 'Bu etkinlikte yer kalmadı.',
     seats_reserved: 'Kalan yerler başka üyeler için ayrıldı. Yeniden açılabilir.',

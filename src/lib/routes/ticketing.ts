@@ -1,1 +1,6 @@
-export type TicketingRoutes = Record<never, never>;
+import type { OrderFilter } from '@domain/ticketing/queries';
+
+export type TicketingRoutes = {
+  EventOrders: { eventId: string; filter?: OrderFilter };
+  MessageHolders: { eventId: string };
+};

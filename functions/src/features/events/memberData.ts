@@ -1,6 +1,5 @@
-import type { Firestore, UpdateData } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 
-import type { QuerySpec, StoredDocument } from '@domain/collection';
 import { eventCollection, hasEventEnded } from '@domain/events/event';
 import type { Member } from '@domain/members/member';
 import { DELETED_MEMBER_ID, type Order } from '@domain/ticketing/order';
@@ -13,7 +12,8 @@ import {
 import type { WaitlistEntry } from '@domain/ticketing/waitlistEntry';
 import { getHolderCollection, type Ticket } from '@domain/tickets/ticket';
 import type { Dependencies } from '@server/lib/dependencies';
-import { getReference, iteratePages, readAllPages, readDocumentsById } from '@server/lib/firestore';
+import { getReference, readAllPages, readDocumentsById } from '@server/lib/firestore';
+import { updateAllPages } from '@server/lib/updateAllPages';
 
 import { failOrder, queueRefund, sendRefunds } from '../orders';
 import { changeSeats, type SeatLedger } from '../seats';
@@ -24,18 +24,6 @@ function readBookings(firestore: Firestore, memberId: string): Promise<[Ticket[]
     readAllPages(firestore, buildMemberOrdersQuery(memberId)),
     readAllPages(firestore, buildMemberWaitlistQuery(memberId)),
   ]);
-}
-
-async function updateAllPages<Model extends StoredDocument>(
-  firestore: Firestore,
-  spec: QuerySpec<Model>,
-  fields: UpdateData<Model>,
-): Promise<void> {
-  for await (const page of iteratePages(firestore, spec)) {
-    const batch = firestore.batch();
-    for (const { id } of page) batch.update(getReference(firestore, spec.collection, id), fields);
-    await batch.commit();
-  }
 }
 
 /** A refund covers a whole order, so it must not void a ticket that was used or given to another member. */
