@@ -62,8 +62,10 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         data: ['/event/', '/join', '/recover'].map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
       })),
       blockedPermissions: [
+        'ACCESS_WIFI_STATE',
         'READ_EXTERNAL_STORAGE',
         'READ_MEDIA_IMAGES',
+        'RECEIVE_BOOT_COMPLETED',
         'RECORD_AUDIO',
         'SYSTEM_ALERT_WINDOW',
         'WRITE_EXTERNAL_STORAGE',

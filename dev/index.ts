@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
 
-import { createDevApp } from './app/createDevApp';
+import { createLauncher } from '@/createLauncher';
 
-registerRootComponent(createDevApp());
+registerRootComponent(createLauncher(async () => (await import('./app/createDevApp')).createDevApp()));

@@ -1,4 +1,4 @@
-import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AppFrame } from '@/components/AppFrame';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { initializeTranslations } from '@/i18n';
+import { runAfterPaint } from '@/lib/afterPaint';
 import { watchNetwork } from '@/lib/connection';
 import { getLocale, watchLocale } from '@/lib/locale';
 import { runInBackground } from '@/lib/logging';
@@ -22,26 +23,28 @@ function useWatchers(isReady: boolean): void {
     if (!isReady) return undefined;
     hideSplashScreen();
     let stopFunctions: (() => void)[] = [];
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => (stopFunctions = [watchNetwork(), watchLocale(), watchSession()]));
-    });
+    const cancelStart = runAfterPaint(
+      () => (stopFunctions = [watchNetwork(), watchLocale(), watchSession()]),
+    );
     return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
+      cancelStart();
       for (const stopWatcher of stopFunctions) stopWatcher();
     };
   }, [isReady]);
 }
 
-export function createApp(services: AppServices): ComponentType {
+export interface AppProps {
+  /** Shown until the device storage has been read. */
+  placeholder?: ReactNode;
+}
+
+export function createApp(services: AppServices): ComponentType<AppProps> {
   setServices(services);
-  runInBackground('Holding the splash screen', preventAutoHideAsync());
   const startup = Promise.all([loadDeviceStorage(), loadFonts()]).finally(() =>
     initializeTranslations(getLocale()),
   );
 
-  return function MimozaApp(): ReactNode {
+  return function MimozaApp({ placeholder }: AppProps): ReactNode {
     const [isReady, setIsReady] = useState(false);
     useEffect(
       () =>
@@ -58,10 +61,12 @@ export function createApp(services: AppServices): ComponentType {
         <InputProviders>
           <StatusBar style="light" />
           <AppFrame>
-            {isReady && (
+            {isReady ? (
               <ErrorBoundary>
                 <AppShell />
               </ErrorBoundary>
+            ) : (
+              placeholder
             )}
           </AppFrame>
         </InputProviders>

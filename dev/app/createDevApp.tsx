@@ -2,7 +2,7 @@ import { createElement, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { layoutStyles } from '@/components/Layout';
-import { createApp } from '@/createApp';
+import { createApp, type AppProps } from '@/createApp';
 import { createServices } from '@/createServices';
 import { createFirebaseBackend } from '@/lib/backend/firebaseBackend';
 import { initializeFirebase } from '@/lib/backend/firebaseClient';
@@ -33,14 +33,14 @@ function createDevServices(): AppServices {
   return STAND_INS.reduce((services, { overrideServices }) => overrideServices(services), productionServices);
 }
 
-export function createDevApp(): ComponentType {
+export function createDevApp(): ComponentType<AppProps> {
   const App = createApp(createDevServices());
 
-  return function DevApp(): ReactNode {
+  return function DevApp(props: AppProps): ReactNode {
     return (
       <View style={layoutStyles.fill}>
         <DevPanel standIns={STAND_INS} />
-        <App />
+        <App {...props} />
         {STAND_INS.map(({ getOverlay }, index) => getOverlay && createElement(getOverlay(), { key: index }))}
       </View>
     );

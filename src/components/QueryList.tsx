@@ -9,6 +9,7 @@ import { useIsOffline } from '@/lib/connection';
 
 import { Button } from './Button';
 import { Column } from './Layout';
+import { ListCell } from './ListCell';
 import { LoadPlaceholder } from './LoadPlaceholder';
 import { Notice } from './Notice';
 import type { SkeletonProps } from './Skeleton';
@@ -39,6 +40,7 @@ export function QueryList<Item extends { id: string }>({
   return (
     <FlashList
       data={result.items}
+      CellRendererComponent={ListCell}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
       ListHeaderComponent={

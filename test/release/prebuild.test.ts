@@ -85,6 +85,8 @@ test('Android keeps only the permissions in use, counting those that libraries m
   expect([...new Set(requestedNames)].filter((name) => !removedNames.includes(name))).toEqual([
     'ACCESS_NETWORK_STATE',
     'CAMERA',
+    // expo-screen-capture, which hides a locked app in the app switcher, needs this at start-up.
+    'DETECT_SCREEN_CAPTURE',
     'INTERNET',
     'POST_NOTIFICATIONS',
     'READ_CALENDAR',

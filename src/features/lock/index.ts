@@ -1,1 +1,2 @@
 export { unlockAfterSignIn } from './services/lockActions';
+export { lockPreference } from './store/lockStore';

@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Calendar from 'expo-calendar';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
+import { createLauncher } from '@/createLauncher';
+import { lockPreference } from '@/features/lock';
 import { openScreen } from '@/lib/routes/navigation';
 import { signOut } from '@/lib/session/sessionActions';
 import { buildEvent, buildMember, buildTicket } from '@dev/seed/factories';
@@ -166,4 +168,35 @@ test('the calendar asks for write-only access, explains a denial, and adds the e
       },
     ],
   ]);
+});
+
+async function launchWithoutApp() {
+  screen.unmount();
+  const loadApp = jest.fn(() => new Promise<never>(() => undefined));
+  const Launcher = createLauncher(loadApp);
+  render(<Launcher />);
+  await waitFor(() => expect(loadApp).toHaveBeenCalled());
+  return screen.queryByTestId('launch-ticket-qr', { includeHiddenElements: true });
+}
+
+test('during the event the launcher shows the ticket before the app has loaded', async () => {
+  await openWallet({ startsAt: new Date() });
+  expect(await launchWithoutApp()).not.toBeNull();
+});
+
+test.each<[string, (wallet: Awaited<ReturnType<typeof openWallet>>) => unknown]>([
+  ['sign-out', signOut],
+  ['the lock is turned on', () => lockPreference.setValue(true)],
+  [
+    'suspension',
+    ({ backend, member }) => backend.setDocuments(memberCollection, [{ ...member, status: 'suspended' }]),
+  ],
+  [
+    'a postponement',
+    ({ backend, event }) => backend.setDocuments(eventCollection, [buildEvent({ id: event.id })]),
+  ],
+])('the launcher shows no ticket after %s', async (_, changeState) => {
+  const wallet = await openWallet({ startsAt: new Date() });
+  await act(async () => changeState(wallet));
+  expect(await launchWithoutApp()).toBeNull();
 });

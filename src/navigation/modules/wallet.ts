@@ -1,6 +1,7 @@
 import TicketIcon from 'lucide-react-native/icons/ticket';
 
 import { WalletSync } from '@/features/tickets/components/WalletSync';
+import { LaunchTicketSync } from '@/features/wallet/components/LaunchTicketSync';
 import { isArrivingAtEvent } from '@/features/wallet/core/walletSections';
 import { TicketDetailScreen } from '@/features/wallet/screens/TicketDetailScreen';
 import { WalletScreen } from '@/features/wallet/screens/WalletScreen';
@@ -25,6 +26,6 @@ export const walletModule: NavigationModule = {
       getComponent: () => TicketDetailScreen,
     },
   },
-  slots: { memberOverlays: [() => WalletSync] },
+  slots: { appOverlays: [() => LaunchTicketSync], memberOverlays: [() => WalletSync] },
   destinations: { wallet: () => openTab('Wallet') },
 };

@@ -11,12 +11,19 @@ export function isUsable({ ticket, event }: WalletItem, now: Date): boolean {
   return ticket.status === 'valid' && event.status !== 'cancelled' && !hasEventEnded(event, now);
 }
 
-/** From an hour before her event, she most likely opens the app to show a ticket. */
+export function findNextTicket(items: WalletItem[], now: Date): WalletItem | undefined {
+  return items.filter((item) => isUsable(item, now)).sort(compareByStart)[0];
+}
+
+/** From this time on, she most likely opens the app to show her ticket. */
+export function getArrivalTime({ event }: WalletItem): Date {
+  return addMilliseconds(event.startsAt, -ARRIVAL_WINDOW_MS);
+}
+
 export function isArrivingAtEvent(): boolean {
   const now = new Date();
-  return getWalletItems().some(
-    (item) => isUsable(item, now) && item.event.startsAt <= addMilliseconds(now, ARRIVAL_WINDOW_MS),
-  );
+  const item = findNextTicket(getWalletItems(), now);
+  return item !== undefined && getArrivalTime(item) <= now;
 }
 
 function compareByStart(left: WalletItem, right: WalletItem): number {

@@ -1,0 +1,3 @@
+export function isWalletLaunch(isArrivingAtEvent: boolean): boolean {
+  return window.location.pathname === '/wallet' || (window.location.pathname === '/' && isArrivingAtEvent);
+}
