@@ -62,7 +62,7 @@ describe('pickImage', () => {
     ['cover', { width: 300, height: 200 }, [300, 200]],
     ['chat', { width: 20_000, height: 2 }, [1600, 1]],
     ['chat', { bytesPerPixel: 1 }, [800, 600]],
-  ] as const)('resizes a %s image with %o to %o', async (purpose, original, [width, height]) => {
+  ] as const)('resizes a %s image with %j to %j', async (purpose, original, [width, height]) => {
     Object.assign(mockOriginal, original);
     const image = await pickImage(purpose);
     expect(image).toMatchObject({ width, height });

@@ -31,9 +31,9 @@ export const notifications: Catalogue['notifications'] = {
     events: 'Etkinlikler',
     raffles: 'Çekilişler',
     chatPush: { title: 'Anlık bildirimler', detail: 'Yeni mesajlar' },
-    showsMessageText: { title: 'Mesaj metnini göster', detail: 'Kapatırsan kilit ekranında görünmez' },
-    eventsPush: { title: 'Anlık bildirimler', detail: 'Hatırlatmalar, değişiklikler ve açılan yerler' },
-    eventsMail: { title: 'E-posta', detail: 'Hatırlatmalar, değişiklikler ve açılan yerler' },
+    showsMessageText: { title: 'Mesaj metnini göster', detail: 'Kilit ekranında da görünür' },
+    eventsPush: { title: 'Anlık bildirimler', detail: 'Hatırlatma ve duyurular' },
+    eventsMail: { title: 'E-posta', detail: 'Hatırlatma ve duyurular' },
     rafflesPush: { title: 'Anlık bildirimler', detail: 'Çekiliş sonuçları' },
     rafflesMail: { title: 'E-posta', detail: 'Çekiliş sonuçları' },
     pushUnavailable:

@@ -14,7 +14,7 @@ import { Column, layoutStyles, Row } from '@/components/Layout';
 import { MediaImage } from '@/components/MediaImage';
 import { colors, radii } from '@/constants/theme';
 
-import { PENDING_UPLOAD_VALUE, useImageUpload, type FieldPurpose } from '../core/useImageUpload';
+import { useImageUpload, type FieldPurpose } from '../core/useImageUpload';
 
 interface ImageFieldProps {
   label: string;
@@ -32,11 +32,10 @@ export function FormImageField<Values extends FieldValues, Output>({
 }: FormBinding<Values, Output, string | null | undefined> & ImageFieldProps): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
-  const upload = useImageUpload(purpose, field.onChange);
   const value: string | null = field.value ?? null;
-  const previewUrl = upload.pendingImage?.uri ?? (value === PENDING_UPLOAD_VALUE ? null : value);
-  const isUploading = upload.isPending && upload.pendingImage !== null;
-  const hasFailed = !upload.isPending && upload.pendingImage !== null;
+  const { status, previewUrl, ...upload } = useImageUpload(purpose, value, field.onChange);
+  const isUploading = status === 'uploading';
+  const hasFailed = status === 'failed';
   const chooseLabel = t(value === null ? `media.add.${purpose}` : 'media.change');
   const Container = purpose === 'cover' ? Column : Row;
 
@@ -64,7 +63,7 @@ export function FormImageField<Values extends FieldValues, Output>({
             variant="secondary"
             isCompact
             isDisabled={upload.isDisabled}
-            onPress={hasFailed ? upload.retryUpload : upload.chooseImage}
+            onPress={upload.startUpload}
             style={layoutStyles.fill}
           />
           {value !== null && (
@@ -72,7 +71,7 @@ export function FormImageField<Values extends FieldValues, Output>({
               icon={Trash}
               label={t(`media.remove.${purpose}`)}
               hasBackground
-              isDisabled={upload.isPending}
+              isDisabled={isUploading}
               onPress={upload.removeImage}
             />
           )}

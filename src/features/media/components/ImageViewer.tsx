@@ -32,7 +32,7 @@ export function ImageViewer({ url, onClose }: { url: string; onClose: () => void
         <ZoomableView>
           <MediaImage url={url} label={t('media.image')} contentFit="contain" style={layoutStyles.fill} />
         </ZoomableView>
-        <View style={[styles.closeButton, { top: top + spacing.lg }]}>
+        <View style={[styles.closeButton, { top: top + spacing.xl }]}>
           <IconButton icon={X} label={t('common.close')} hasBackground onPress={onClose} />
         </View>
       </GestureHandlerRootView>

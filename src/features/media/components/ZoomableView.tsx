@@ -34,11 +34,9 @@ export function ZoomableView({ children }: PropsWithChildren): ReactNode {
     });
   }
 
-  const pinch = Gesture.Pinch()
-    .withTestId('image-pinch')
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      zoom.set(computeZoom(zoom.get().scale * scaleChange, focalX, focalY));
-    });
+  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    zoom.set(computeZoom(zoom.get().scale * scaleChange, focalX, focalY));
+  });
   const pan = Gesture.Pan()
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
@@ -60,9 +58,7 @@ export function ZoomableView({ children }: PropsWithChildren): ReactNode {
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View collapsable={false} style={layoutStyles.fill}>
-        <Animated.View testID="zoomable-content" style={[layoutStyles.fill, zoomStyle]}>
-          {children}
-        </Animated.View>
+        <Animated.View style={[layoutStyles.fill, zoomStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { ImageManipulator, SaveFormat, type ImageRef, type ImageResult } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 
 import { RefusalError } from '@/lib/errors';
 import type { PickedImage } from '@/lib/services/mediaStore';
@@ -62,17 +62,25 @@ async function compressImage(
   throw new RefusalError('image_too_large');
 }
 
-/** Opens the system's photo picker, and resolves to `null` when the member cancels. Discard the result after use. */
-export async function pickImage(purpose: UploadPurpose): Promise<PickedImage | null> {
+/** Opens the system's photo picker, and resolves to `null` when the member cancels. */
+export async function selectAsset(purpose: UploadPurpose): Promise<ImagePickerAsset | null> {
   const { assets } = await runSystemPrompt(() =>
     launchImageLibraryAsync({ mediaTypes: 'images', allowsEditing: purpose === 'photo', aspect: [1, 1] }),
   ).catch((cause: unknown) => {
     throw new RefusalError('unsupported_image', {}, { cause });
   });
-  const asset = assets?.[0];
-  if (asset === undefined) return null;
+  return assets?.[0] ?? null;
+}
+
+export async function prepareImage(asset: ImagePickerAsset, purpose: UploadPurpose): Promise<PickedImage> {
   // JPEG would fill a logo's transparent background with black.
   const format = purpose === 'logo' && asset.mimeType !== 'image/jpeg' ? SaveFormat.PNG : SaveFormat.JPEG;
   const original = await renderImage(asset.uri);
   return compressImage(original, MAX_EDGE_LENGTHS[purpose], format).finally(() => original.release());
+}
+
+/** Resolves to `null` when the member cancels. Discard the result after use. */
+export async function pickImage(purpose: UploadPurpose): Promise<PickedImage | null> {
+  const asset = await selectAsset(purpose);
+  return asset && prepareImage(asset, purpose);
 }

@@ -39,7 +39,7 @@ function BannerCard({ payload }: { payload: PushPayload }): ReactNode {
   }
 
   return (
-    <Row testID="push-banner" role="status" gap="none" style={[styles.banner, { top: top + spacing.sm }]}>
+    <Row testID="push-banner" role="status" gap="none" style={[styles.banner, { top: top + spacing.xs }]}>
       <Touchable onPress={openBanner} style={styles.content}>
         <CategoryTile category={payload.data.category} />
         <View style={layoutStyles.fill}>
