@@ -4,6 +4,7 @@ import { PushBanner } from '@/features/notifications/components/PushBanner';
 import { PushController } from '@/features/notifications/components/PushController';
 import { InboxScreen } from '@/features/notifications/screens/InboxScreen';
 import { NotificationSettingsScreen } from '@/features/notifications/screens/NotificationSettingsScreen';
+import { openScreen } from '@/lib/routes/navigation';
 
 import { ACTIVE_MEMBERS } from '../audience';
 import type { NavigationModule } from '../navigationModule';
@@ -23,4 +24,5 @@ export const notificationsModule: NavigationModule = {
     topBarActions: [() => InboxButton],
     preferenceRows: [() => NotificationSettingsRow],
   },
+  destinations: { inbox: () => openScreen('Inbox') },
 };

@@ -4,9 +4,9 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
+import { MutationButton } from '@/components/MutationButton';
 import { QueryList } from '@/components/QueryList';
 import { StackScreen } from '@/components/Screen';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
@@ -37,13 +37,11 @@ export function InboxScreen(): ReactNode {
       }
       footer={
         hasUnread && (
-          <Button
+          <MutationButton
             label={t('notifications.inbox.markAllRead')}
             icon={CheckCheck}
             variant="secondary"
-            isLoading={markInboxRead.isPending}
-            isDisabled={markInboxRead.isDisabled}
-            onPress={markInboxRead.runMutation}
+            mutation={markInboxRead}
           />
         )
       }

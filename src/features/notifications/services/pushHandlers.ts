@@ -15,7 +15,7 @@ const MAX_HANDLED_TAP_COUNT = 100;
 const handledTapIds = defineDeviceValue('handledPushTaps', z.array(z.string()), []);
 
 export function openPush({ destination, recipientId }: PushData): void {
-  if (destination !== null) openDestination(destination, recipientId);
+  openDestination(destination ?? { type: 'inbox' }, recipientId);
 }
 
 export function handleTap({ notificationId, data }: PushTap): void {
