@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { PermissionStatus, useCameraPermissions } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import Camera from 'lucide-react-native/icons/camera';
@@ -12,10 +11,9 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { layoutStyles } from '@/components/Layout';
 import { colors, spacing } from '@/constants/theme';
-import { useIsAppActive } from '@/hooks/useIsAppActive';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useMutation } from '@/hooks/useMutation';
 import { runInBackground } from '@/lib/logging';
-import { useSessionStore } from '@/lib/session/sessionStore';
 import { runSystemPrompt } from '@/lib/systemPrompt';
 import { QrScanner } from '@/platform/QrScanner';
 
@@ -54,17 +52,15 @@ export function Viewfinder({ children, ...scannerProps }: ViewfinderProps): Reac
   const { t } = useTranslation();
   const [permission, requestPermission, refreshPermission] = useCameraPermissions({ get: false });
   const [hasFailed, setHasFailed] = useState(false);
-  const isAppActive = useIsAppActive();
-  const isFocused = useIsFocused();
-  const isLocked = useSessionStore((state) => state.isLocked);
+  const isVisible = useIsScreenVisible();
   const grantAccess = useMutation(
     () => (permission?.canAskAgain ? runSystemPrompt(requestPermission) : openSettings()),
     { allowsOffline: true },
   );
   // The permission can change while she is in Settings.
   useEffect(() => {
-    if (isAppActive) runInBackground('Reading the camera permission', refreshPermission());
-  }, [isAppActive, refreshPermission]);
+    if (isVisible) runInBackground('Reading the camera permission', refreshPermission());
+  }, [isVisible, refreshPermission]);
 
   if (permission?.granted === false) {
     return (
@@ -83,7 +79,7 @@ export function Viewfinder({ children, ...scannerProps }: ViewfinderProps): Reac
   return (
     <>
       <View aria-hidden style={styles.preview}>
-        {permission !== null && isAppActive && isFocused && !isLocked && (
+        {permission !== null && isVisible && (
           <QrScanner {...scannerProps} onError={() => setHasFailed(true)} />
         )}
         <View style={styles.guides}>

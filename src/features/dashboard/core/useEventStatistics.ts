@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { usePolledValue } from '@/hooks/usePolledValue';
 import type { RemoteValue } from '@/hooks/useRemoteValue';
 import { callFunction } from '@/lib/backend/callFunction';
@@ -15,7 +15,7 @@ const POLL_INTERVAL_MS = 5 * SECOND_MS;
 export function useEventStatistics(eventId: string): RemoteValue<EventStatistics> {
   const cacheKey = `eventStatistics/${eventId}`;
   const result = usePolledValue({
-    valueKey: useIsFocused() ? cacheKey : null,
+    valueKey: useIsScreenVisible() ? cacheKey : null,
     intervalMs: POLL_INTERVAL_MS,
     cachedValue: readCachedResult(cacheKey, getEventStatisticsContract.output),
     fetchValue: () => callFunction(getEventStatisticsContract, { eventId }),
