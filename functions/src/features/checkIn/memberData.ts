@@ -1,8 +1,8 @@
 import { buildHolderScansQuery } from '@domain/checkIn/queries';
-import { scanCollection } from '@domain/checkIn/scan';
 import type { Member } from '@domain/members/member';
 import type { Dependencies } from '@server/lib/dependencies';
-import { getReference, iteratePages, readAllPages } from '@server/lib/firestore';
+import { readAllPages } from '@server/lib/firestore';
+import { updateAllPages } from '@server/lib/updateAllPages';
 
 export async function exportMemberData(
   { firestore }: Dependencies,
@@ -21,15 +21,9 @@ export async function exportMemberData(
 }
 
 export async function eraseMemberData({ firestore }: Dependencies, member: Member): Promise<void> {
-  for await (const scans of iteratePages(firestore, buildHolderScansQuery(member.id))) {
-    const batch = firestore.batch();
-    for (const { id } of scans) {
-      batch.update(getReference(firestore, scanCollection, id), {
-        holderId: null,
-        holderName: null,
-        hostName: null,
-      });
-    }
-    await batch.commit();
-  }
+  await updateAllPages(firestore, buildHolderScansQuery(member.id), {
+    holderId: null,
+    holderName: null,
+    hostName: null,
+  });
 }

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { layoutStyles, Row } from '@/components/Layout';
-import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { ProgressBar } from '@/components/ProgressBar';
+import { sizes, spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { isTicketConfirmed } from '@domain/tickets/ticket';
 
@@ -31,9 +32,7 @@ export function ArrivalProgress({ eventId, children }: PropsWithChildren<{ event
         </AppText>
         {children}
       </Row>
-      <View aria-hidden style={styles.track}>
-        <View style={[styles.fill, { width: `${(100 * arrivedCount) / Math.max(totalCount, 1)}%` }]} />
-      </View>
+      <ProgressBar label={t('dashboard.arrivals.title')} value={arrivedCount} maximum={totalCount} />
     </View>
   );
 }
@@ -41,6 +40,4 @@ export function ArrivalProgress({ eventId, children }: PropsWithChildren<{ event
 const styles = StyleSheet.create({
   container: { marginTop: -spacing.sm },
   figures: { minHeight: sizes.touchTarget },
-  track: { borderRadius: radii.pill, backgroundColor: colors.border },
-  fill: { height: 6, borderRadius: radii.pill, backgroundColor: colors.accent },
 });

@@ -77,17 +77,21 @@ async function updateList(event: ClubEvent, memberId: string, info: GuestListInf
   await storeGuestListInfo({ ...info, eventEndsAt: event.endsAt, rowCount, syncCursor, syncedAt });
 }
 
+/** The changes come first, because a weak signal may carry them but not a complete download. */
+async function refreshList(event: ClubEvent, memberId: string): Promise<void> {
+  const info = findGuestListInfo(event.id);
+  if (info !== undefined) await updateList(event, memberId, info);
+  if (info === undefined || Date.now() - info.downloadedAt.getTime() >= DOWNLOAD_INTERVAL_MS) {
+    await downloadList(event, memberId);
+  }
+}
+
 /** Downloads the event's guest list, or only its changes. Concurrent callers share one request. */
 export function syncGuestList(event: ClubEvent, memberId: string): Promise<void> {
   const syncKey = `${memberId}/${event.id}`;
   const runningSync = runningSyncs.getState()[syncKey];
   if (runningSync !== undefined) return runningSync;
-
-  const info = findGuestListInfo(event.id);
-  const isRecent = info !== undefined && Date.now() - info.downloadedAt.getTime() < DOWNLOAD_INTERVAL_MS;
-  const sync = (isRecent ? updateList(event, memberId, info) : downloadList(event, memberId)).finally(() =>
-    runningSyncs.setState({ [syncKey]: undefined }),
-  );
+  const sync = refreshList(event, memberId).finally(() => runningSyncs.setState({ [syncKey]: undefined }));
   runningSyncs.setState({ [syncKey]: sync });
   return sync;
 }

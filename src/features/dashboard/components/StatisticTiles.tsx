@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -32,21 +32,24 @@ export function StatisticTiles({
     ? ['tickets', 'seatsLeft', 'checkedIn', 'waitlist']
     : ['tickets', 'revenue', 'checkedIn', 'refunds'];
   return (
-    <Row isWrapping style={styles.grid}>
+    <Row gap="none" isWrapping style={styles.grid}>
       {names.map((name) => (
-        <Card key={name} accessible testID={`statistic-${name}`} style={styles.tile}>
-          <AppText variant="figure">{figures[name]}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {t(`dashboard.statistics.${name}`)}
-          </AppText>
-        </Card>
+        <View key={name} style={styles.cell}>
+          <Card accessible testID={`statistic-${name}`} style={styles.tile}>
+            <AppText variant="figure">{figures[name]}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {t(`dashboard.statistics.${name}`)}
+            </AppText>
+          </Card>
+        </View>
       ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { alignItems: 'stretch' },
+  grid: { alignItems: 'stretch', margin: -spacing.xs },
   // Two per row; a figure that needs more width takes a row of its own.
-  tile: { flexGrow: 1, minWidth: '48%', gap: spacing.none },
+  cell: { flexGrow: 1, minWidth: '50%', padding: spacing.xs },
+  tile: { flexGrow: 1, gap: spacing.none },
 });

@@ -17,22 +17,31 @@ import { Notice } from '@/components/Notice';
 import { ScrollContent } from '@/components/Screen';
 import { DoorScreen, GuestSearch } from '@/features/checkIn';
 import { EventLoader, useEventText } from '@/features/events';
+import { usePolledCallable } from '@/hooks/usePolledCallable';
 import type { ScreenProps } from '@/lib/routes';
 import { openScreen } from '@/lib/routes/navigation';
 import type { RenderSlot } from '@/lib/routes/slots';
+import { getEventStatisticsContract } from '@domain/dashboard/contracts';
 import type { ClubEvent } from '@domain/events/event';
+import { SECOND_MS } from '@domain/time/durations';
 
 import { ArrivalsChart } from '../components/ArrivalsChart';
 import { ExportButton } from '../components/ExportButton';
 import { StatisticTiles } from '../components/StatisticTiles';
-import { useEventStatistics } from '../core/useEventStatistics';
+
+/** Aggregation queries have no listeners. Polling also bounds their cost during a burst of sales or arrivals. */
+const POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 function EventDashboard({ event, renderSlot }: { event: ClubEvent; renderSlot: RenderSlot }): ReactNode {
   const { t } = useTranslation();
   const { startDateTime } = useEventText(event);
-  const { value: statistics, ...loadState } = useEventStatistics(event.id);
-  const conflictCount = statistics?.conflictCount ?? 0;
   const params = { eventId: event.id };
+  const { value: statistics, ...loadState } = usePolledCallable(
+    getEventStatisticsContract,
+    params,
+    POLL_INTERVAL_MS,
+  );
+  const conflictCount = statistics?.conflictCount ?? 0;
 
   return (
     <DoorScreen
