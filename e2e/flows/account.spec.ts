@@ -18,6 +18,7 @@ test('a member changes her name and photo, and removing the photo deletes it', a
   await expect(getButton(page, 'Change')).toBeEnabled();
   await getField(page, 'First name').fill(' Defne  Su ');
   await getButton(page, 'Save').click();
+  await expect(getText(page, /^Saved$/)).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Defne Su' })).toBeVisible();
 
   const photoUrl = (await server.firestore.doc('profiles/defne').get()).get('photoUrl');

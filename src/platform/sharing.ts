@@ -5,6 +5,9 @@ import { Platform, Share } from 'react-native';
 import { showToast } from '@/lib/overlays/toast';
 import { runSystemPrompt } from '@/lib/systemPrompt';
 
+/** On Android `Share.share` resolves at once, before its chooser has sent the app to the background. */
+const ANDROID_CHOOSER_DELAY_MS = 1000;
+
 export async function copyText(text: string): Promise<void> {
   const isCopied = await setStringAsync(text);
   if (!isCopied) throw new Error('The clipboard rejected the write.');
@@ -22,6 +25,10 @@ export async function shareLink({ message, url }: { message: string; url: string
     showToast(t('links.linkCopied'));
     return;
   }
-  // Android ignores `url`, so the link travels in the message.
-  await runSystemPrompt(() => Share.share({ message: `${message}\n${url}` }));
+  await runSystemPrompt(async () => {
+    // Android ignores `url`, so the link travels in the message.
+    await Share.share({ message: `${message}\n${url}` });
+    if (Platform.OS === 'android')
+      await new Promise((resolve) => setTimeout(resolve, ANDROID_CHOOSER_DELAY_MS));
+  });
 }

@@ -108,20 +108,22 @@ if (Platform.OS === 'android') {
 }
 
 test('Share sends the HTTPS link with her code, and does not trigger the lock', async () => {
-  const shareCalls: unknown[] = [];
-  jest.spyOn(Share, 'share').mockImplementation(async ({ message }) => {
-    shareCalls.push({ message, isSystemPrompt: isSystemPromptActive() });
+  let isPromptActiveAtBackground: boolean | undefined;
+  const share = jest.spyOn(Share, 'share').mockImplementation(async () => {
+    const sheetOpening = new Promise((resolve) => setTimeout(resolve)).then(() => {
+      isPromptActiveAtBackground = isSystemPromptActive();
+    });
+    // Android resolves without waiting for its chooser.
+    if (Platform.OS === 'ios') await sheetOpening;
     return { action: 'sharedAction' };
   });
   await renderApp(createClubBackend(buildMember({ referralCode: 'H7RK29MD' })));
   fireEvent.press(await screen.findByText('Winter Gala'));
   fireEvent.press(await screen.findByRole('button', { name: 'Share' }));
 
-  await waitFor(() =>
-    expect(shareCalls).toEqual([
-      { message: expect.stringContaining(`\n${EVENT_LINK}`), isSystemPrompt: true },
-    ]),
-  );
+  await waitFor(() => expect(isPromptActiveAtBackground).toBe(true));
+  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(`\n${EVENT_LINK}`) });
+  await waitFor(() => expect(isSystemPromptActive()).toBe(false));
 });
 
 test('Profile shows and copies her code, and opens the legal pages', async () => {

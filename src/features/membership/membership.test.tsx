@@ -8,13 +8,15 @@ import { auditCollection, auditEntrySchema } from '@domain/audit/auditEntry';
 import { memberCollection } from '@domain/members/member';
 import { setMemberStatusContract } from '@domain/membership/contracts';
 import { updateProfileContract } from '@domain/profile/contracts';
+import { createSearchTokens } from '@domain/search';
 import { setNetworkConnected } from '@test/native/device';
 import { createBackend, renderApp } from '@test/native/renderApp';
 
 jest.mock('@/platform/shareFile', () => ({ shareFile: jest.fn() }));
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
+  const buttons = await screen.findAllByRole('button', { name });
+  await act(async () => fireEvent.press(buttons.at(-1)!));
 }
 
 async function openAdminHome() {
@@ -33,7 +35,8 @@ test('an admin approves every applicant at once, but not while offline', async (
   const { backend, setMemberStatus } = await openAdminHome();
   const applicants = [buildMember({ status: 'pending' }), buildMember({ status: 'pending' })];
   await act(async () => backend.setDocuments(memberCollection, applicants));
-  await pressButton(/^Applications.*2$/);
+  expect(screen.getByRole('button', { name: 'Applications' })).toHaveTextContent(/2$/);
+  await pressButton('Applications');
   await pressButton('Select all');
 
   await setNetworkConnected(false);
@@ -51,7 +54,11 @@ test('an admin approves every applicant at once, but not while offline', async (
 
 test('a suspension needs a reason', async () => {
   const { backend, setMemberStatus } = await openAdminHome();
-  await act(async () => backend.setDocuments(memberCollection, [buildMember({ firstName: 'Ada' })]));
+  await act(async () =>
+    backend.setDocuments(memberCollection, [
+      buildMember({ firstName: 'Ada', searchTokens: createSearchTokens('Ada') }),
+    ]),
+  );
   await pressButton(/^Members/);
   await pressButton(/Ada/);
   await pressButton('Suspend');

@@ -1,7 +1,7 @@
 export const membership = {
   waiting: {
     title: 'Waiting for approval',
-    message: 'Thank you for applying, {{name}}. The club opens here by itself as soon as you’re approved.',
+    message: 'Thank you for applying, {{name}}. We’ll take you straight in as soon as you’re approved.',
     received: 'Application received',
     review: 'An admin will read it',
     reviewDetail: 'We’ll send the decision to {{email}}.',

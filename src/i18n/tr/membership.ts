@@ -3,7 +3,7 @@ import type { Catalogue } from '../en';
 export const membership: Catalogue['membership'] = {
   waiting: {
     title: 'Onay bekleniyor',
-    message: 'Başvurun için teşekkürler {{name}}. Onaylandığın anda kulüp burada kendiliğinden açılacak.',
+    message: 'Başvurun için teşekkürler {{name}}. Üyeliğin onaylanır onaylanmaz seni içeri alacağız.',
     received: 'Başvurun alındı',
     review: 'Bir yönetici inceleyecek',
     reviewDetail: 'Kararı {{email}} adresine göndereceğiz.',

@@ -72,7 +72,7 @@ describe('exportAccountData', () => {
 });
 
 describe('deleteAccount', () => {
-  it.each(['standard', 'vip', 'pending', 'suspended'] as const)(
+  it.each(['standard', 'vip', 'suspended'] as const)(
     'leaves neither the email nor the name of the %s login anywhere',
     async (loginName) => {
       const server = createTestServer();

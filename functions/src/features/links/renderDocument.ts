@@ -37,7 +37,7 @@ footer a{color:${textMuted};font-size:13px;line-height:44px}
 .button{display:block;padding:12px 8px;border:1px solid ${accent};border-radius:10px;font-weight:600;text-decoration:none}
 .button:active{opacity:.7}
 .primary{background:${accent};color:${background}}
-.stores{display:grid;grid-template-columns:1fr 1fr;gap:8px}`;
+.stores{display:grid;grid-template-columns:1fr 1fr;gap:8px;font-size:15px;white-space:nowrap}`;
 
 /** It makes no request and no navigation, so a mail scanner that runs it redeems nothing. */
 const SCRIPT = `

@@ -1,10 +1,10 @@
-import { auditCollection } from '@domain/audit/auditEntry';
 import { buildTargetAuditQuery } from '@domain/audit/queries';
 import type { Member } from '@domain/members/member';
 import { buildReferralsQuery } from '@domain/membership/queries';
 import { referralCollection } from '@domain/membership/referral';
 import type { Dependencies } from '@server/lib/dependencies';
 import { deleteAllPages, getReference, readAllPages } from '@server/lib/firestore';
+import { redactAuditEntries } from '@server/lib/redactAuditEntries';
 
 /** Omits the ids of her referees and of the admins, which are other members' data. */
 export async function exportMemberData(
@@ -23,11 +23,8 @@ export async function exportMemberData(
   };
 }
 
-/** The audit log keeps each decision about her, but not its reason, which is free text and can name her. */
 export async function eraseMemberData({ firestore }: Dependencies, member: Member): Promise<void> {
   await getReference(firestore, referralCollection, member.id).delete();
   await deleteAllPages(firestore, buildReferralsQuery(member.id));
-  for (const { id, reason } of await readAllPages(firestore, buildTargetAuditQuery(member.id))) {
-    if (reason !== null) await getReference(firestore, auditCollection, id).update({ reason: null });
-  }
+  await redactAuditEntries(firestore, member.id);
 }

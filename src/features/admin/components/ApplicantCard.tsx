@@ -31,7 +31,7 @@ export function ApplicantCard({
       <ListRow
         role="checkbox"
         aria-checked={isSelected}
-        leading={<Avatar name={firstName} photoUrl={photoUrl} size={44} />}
+        leading={<Avatar name={firstName} photoUrl={photoUrl} />}
         title={firstName}
         subtitle={`${email}\n${formatDate(createdAt, 'dayMonth')}${referralText}`}
         trailing={

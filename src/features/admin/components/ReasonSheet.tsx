@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { AppText } from '@/components/AppText';
 import { FormTextField } from '@/components/form/FormFields';
 import { SubmitButton } from '@/components/form/SubmitButton';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { useFormSubmit, useZodForm } from '@/hooks/useZodForm';
 import type { Member } from '@domain/members/member';
 import { statusReasonSchema } from '@domain/membership/contracts';
@@ -32,8 +32,9 @@ export function ReasonSheet({ members, action, onClose }: ReasonSheetProps): Rea
     onClose();
   });
   return (
-    <Sheet
+    <FormSheet
       title={t(`admin.reason.${action}.title`, { count: members.length, name: members[0]?.firstName })}
+      hasUnsavedText={form.formState.isDirty}
       onClose={onClose}
     >
       <AppText color="textSecondary">{t(`admin.reason.${action}.message`)}</AppText>
@@ -45,6 +46,6 @@ export function ReasonSheet({ members, action, onClose }: ReasonSheetProps): Rea
         multiline
       />
       <SubmitButton label={t(`admin.actions.${action}`)} variant="danger" mutation={submission} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -50,6 +50,6 @@ export function InvitationCard({ inviterName, event, referralCode }: InvitationC
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, borderRadius: radii.ticket },
-  cover: { flexGrow: 1, minHeight: 220, justifyContent: 'flex-end', gap: spacing.xs, padding: spacing.lg },
+  cover: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.xs, padding: spacing.lg, paddingTop: 180 },
   details: { padding: spacing.lg },
 });

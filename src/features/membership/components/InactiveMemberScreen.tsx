@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { RowGroup } from '@/components/Card';
 import { CoverArt } from '@/components/CoverArt';
-import { layoutStyles } from '@/components/Layout';
+import { layoutStyles, Row } from '@/components/Layout';
 import { Logo } from '@/components/Logo';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ScrollContent } from '@/components/Screen';
@@ -35,7 +35,9 @@ export function InactiveMemberScreen({
           fade="background"
           style={[styles.hero, { paddingTop: top + HERO_ART_HEIGHT }]}
         >
-          <Logo size={48} />
+          <Row>
+            <Logo size={48} />
+          </Row>
           <AppText role="heading" variant="display">
             {title}
           </AppText>

@@ -1,4 +1,3 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,45 +7,43 @@ import { Avatar } from '@/components/Avatar';
 import { VipBadge } from '@/components/Badge';
 import { cardStyles } from '@/components/Card';
 import { CoverArt } from '@/components/CoverArt';
-import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsVip } from '@/hooks/useIsVip';
-import { openScreen } from '@/lib/routes/navigation';
 import { useMember } from '@/lib/session/sessionStore';
+import type { Member } from '@domain/members/member';
 
-export function MemberCard(): ReactNode {
+interface MemberCardProps {
+  /** Shown instead of the stored values. */
+  draft?: Pick<Member, 'firstName' | 'photoUrl'>;
+  action?: ReactNode;
+}
+
+export function MemberCard({ draft, action }: MemberCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const member = useMember();
+  const { id, firstName, photoUrl, activatedAt, createdAt } = { ...useMember(), ...draft };
   const isVip = useIsVip();
   return (
     <CoverArt
-      seed={member.id}
+      seed={id}
       isBranded
       fade="scrim"
       style={[cardStyles.frame, cardStyles.highlighted, styles.card]}
     >
       <Row>{isVip && <VipBadge />}</Row>
       <Row gap="md">
-        <Avatar name={member.firstName} photoUrl={member.photoUrl} size={56} />
+        <Avatar name={firstName} photoUrl={photoUrl} size={56} />
         <Column gap="none" isFilling>
-          <AppText role="heading" variant="title">
-            {member.firstName}
+          <AppText role="heading" variant="title" numberOfLines={2}>
+            {firstName}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {t('profile.memberSince', {
-              date: formatDate(member.activatedAt ?? member.createdAt, 'monthYear'),
-            })}
+            {t('profile.memberSince', { date: formatDate(activatedAt ?? createdAt, 'monthYear') })}
           </AppText>
         </Column>
-        <IconButton
-          icon={Pencil}
-          label={t('profile.edit.title')}
-          hasBackground
-          onPress={() => openScreen('EditProfile')}
-        />
+        {action}
       </Row>
     </CoverArt>
   );

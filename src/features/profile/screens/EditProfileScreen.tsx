@@ -1,5 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/Card';
@@ -14,12 +15,16 @@ import { callFunction } from '@/lib/backend/callFunction';
 import { showToast } from '@/lib/overlays/toast';
 import { closeScreen } from '@/lib/routes/navigation';
 import { useMember } from '@/lib/session/sessionStore';
+import { mediaUrlSchema } from '@domain/fields';
 import { profileFormSchema, updateProfileContract } from '@domain/profile/contracts';
+
+import { MemberCard } from '../components/MemberCard';
 
 export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const { firstName, photoUrl, email } = useMember();
   const form = useZodForm(profileFormSchema, { firstName, photoUrl });
+  const [draftName, draftPhotoUrl] = useWatch({ control: form.control, name: ['firstName', 'photoUrl'] });
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
   const submission = useFormSubmit(form, async (fields) => {
     await callFunction(updateProfileContract, fields);
@@ -34,6 +39,12 @@ export function EditProfileScreen(): ReactNode {
       footer={<SubmitButton label={t('common.save')} mutation={submission} />}
     >
       <ScrollContent>
+        <MemberCard
+          draft={{
+            firstName: draftName.trim(),
+            photoUrl: mediaUrlSchema.safeParse(draftPhotoUrl).data ?? null,
+          }}
+        />
         <FormImageField
           control={form.control}
           name="photoUrl"

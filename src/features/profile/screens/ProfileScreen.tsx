@@ -1,8 +1,10 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { ScrollContent, TabScreen } from '@/components/Screen';
 import { Section } from '@/components/Section';
@@ -22,7 +24,16 @@ export function ProfileScreen({ renderSlot }: ScreenProps<'Profile'>): ReactNode
   return (
     <TabScreen>
       <ScrollContent>
-        <MemberCard />
+        <MemberCard
+          action={
+            <IconButton
+              icon={Pencil}
+              label={t('profile.edit.title')}
+              hasBackground
+              onPress={() => openScreen('EditProfile')}
+            />
+          }
+        />
         <InviteCodeCard />
         {role === 'admin' && (
           <RowGroup>
