@@ -7,7 +7,7 @@ import { testEnvironment, usesRunningStack } from './test/environment';
 export default defineConfig({
   // Every test resets the one emulator database.
   workers: 1,
-  timeout: 240_000,
+  timeout: 180_000,
   expect: { timeout: 30_000 },
   forbidOnly: true,
   reporter: 'list',

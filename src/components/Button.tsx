@@ -34,13 +34,15 @@ export function Button({
   style,
   ...props
 }: ButtonProps): ReactNode {
-  const color = LABEL_COLORS[variant];
+  // Dark text on dimmed gold would be unreadable, and a label such as "Sold out" carries information.
+  const isMuted = variant === 'primary' && isDisabled && !isLoading;
+  const color = isMuted ? 'white' : LABEL_COLORS[variant];
   return (
     <Touchable
       {...props}
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
-      style={[styles.base, styles[variant], isCompact && styles.compact, style]}
+      style={[styles.base, styles[isMuted ? 'muted' : variant], isCompact && styles.compact, style]}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
@@ -67,6 +69,7 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: sizes.touchTarget },
   primary: { backgroundColor: colors.accent },
+  muted: { backgroundColor: colors.disabledSurface },
   secondary: { backgroundColor: colors.accentSurface, borderWidth: 1, borderColor: colors.accentBorder },
   danger: { backgroundColor: colors.errorSurface },
   text: { minHeight: sizes.touchTarget },

@@ -23,9 +23,9 @@ export function Row({
 }
 
 export const layoutStyles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   centered: { alignItems: 'center', justifyContent: 'center' },
   hidden: { display: 'none' },
 });

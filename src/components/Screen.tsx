@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
-import { KeyboardScrollView } from '@/platform/keyboard';
+import { KeyboardScrollView, type KeyboardScrollViewProps } from '@/platform/keyboard';
 
 import { AppText } from './AppText';
 import { BackButton, FooterBar, HeaderBar } from './Bar';
@@ -62,7 +62,7 @@ export function StackScreen({
 }
 
 /** Padded, scrolling content that stays clear of the keyboard. */
-export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+export function ScrollContent({ contentContainerStyle, ...props }: KeyboardScrollViewProps): ReactNode {
   return (
     <KeyboardScrollView
       keyboardShouldPersistTaps="handled"

@@ -9,6 +9,7 @@ export const colors = {
   accentBorder: '#6F5D21',
   accentDim: '#A88B2D',
   accentPale: '#F3E2A0',
+  disabledSurface: '#444444',
   onAccent: '#0A0A0A',
   avatar: '#21113A',
   success: '#4CC38A',

@@ -5,8 +5,13 @@ import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyb
 /** Leaves room for the error text below the focused field. */
 const FOCUSED_FIELD_OFFSET = 56;
 
+export interface KeyboardScrollViewProps extends ScrollViewProps {
+  /** The space to keep between the focused field and the keyboard. */
+  bottomOffset?: number;
+}
+
 /** Scrolls the focused field clear of the keyboard. */
-export function KeyboardScrollView(props: ScrollViewProps): ReactNode {
+export function KeyboardScrollView(props: KeyboardScrollViewProps): ReactNode {
   return (
     <KeyboardAwareScrollView
       bottomOffset={FOCUSED_FIELD_OFFSET}

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, type ScrollViewProps } from 'react-native';
+import { ScrollView } from 'react-native';
+
+import type { KeyboardScrollViewProps } from './keyboard';
 
 // A browser keeps the focused field visible by itself.
 export { View as KeyboardInsetView } from 'react-native';
 
 /** Focusable, so that the arrow keys can scroll content that has no control. */
-export function KeyboardScrollView(props: ScrollViewProps): ReactNode {
+export function KeyboardScrollView({ bottomOffset, ...props }: KeyboardScrollViewProps): ReactNode {
   return <ScrollView tabIndex={0} {...props} />;
 }

@@ -5,6 +5,7 @@ import { createServices } from '@/createServices';
 import type { AppServices } from '@/lib/services';
 import { getCapabilitiesContract } from '@domain/capabilities/contracts';
 import { createProfile, memberCollection, profileCollection, type Member } from '@domain/members/member';
+import { listPasskeysContract } from '@domain/passkeys/contracts';
 import { updateProfileContract } from '@domain/profile/contracts';
 
 import { FakeBackend } from './FakeBackend';
@@ -29,6 +30,7 @@ export function createBackend(member: Member | null) {
     hasPush: false,
   }));
   backend.mockCallable(updateProfileContract);
+  backend.mockCallable(listPasskeysContract, () => ({ passkeys: [] }));
   return backend;
 }
 

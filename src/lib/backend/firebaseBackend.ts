@@ -31,6 +31,7 @@ import type { QuerySpec, StoredDocument } from '@domain/collection';
 
 import type { Backend } from './backend';
 import type { FirebaseClient } from './firebaseClient';
+import { addStallRecovery } from './stallRecovery';
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
@@ -67,7 +68,7 @@ export function createFirebaseBackend(createClient: () => FirebaseClient): Backe
   let client: FirebaseClient | undefined;
   const getClient = (): FirebaseClient => (client ??= createClient());
 
-  return {
+  return addStallRecovery({
     callFunction: async (name, data, timeoutMs) =>
       (await httpsCallable(getClient().functions, name, { timeout: timeoutMs })(data)).data,
     subscribeToQuery(spec, observer) {
@@ -113,5 +114,5 @@ export function createFirebaseBackend(createClient: () => FirebaseClient): Backe
       await disableNetwork(getClient().firestore);
       await enableNetwork(getClient().firestore);
     },
-  };
+  });
 }
