@@ -97,6 +97,7 @@ function buildBooking(
     eventId: event.id,
     memberId,
     quantity,
+    ticketIds: tickets.map((ticket) => ticket.id),
     amountMinor: quantity * event.priceMinor,
     currency: event.currency,
     status,

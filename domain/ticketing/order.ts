@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { defineCollection } from '../collection';
+import { defineCollection, type CollectionDefinition } from '../collection';
 import { countSchema, idSchema, instantSchema, makeNullable } from '../fields';
 import { currencySchema } from '../money';
 import { MINUTE_MS } from '../time/durations';
@@ -17,6 +17,7 @@ export const orderSchema = z.object({
   memberId: idSchema,
   eventId: idSchema,
   quantity: z.number().int(),
+  ticketIds: z.array(idSchema).default([]),
   amountMinor: z.number().int(),
   currency: currencySchema,
   /** `null` until the processor has created the checkout. */
@@ -47,6 +48,14 @@ export type OrderFailureReason = NonNullable<Order['failureReason']>;
 export type RefundStatus = NonNullable<Order['refundStatus']>;
 export type RefundReason = NonNullable<Order['refundReason']>;
 export const orderCollection = defineCollection('orders', orderSchema);
+
+const seatHoldSchema = z.object({ id: idSchema, orderId: idSchema });
+export type SeatHold = z.infer<typeof seatHoldSchema>;
+
+/** Each member's one unpaid order, keyed by her id, so that a batch of buyers is checked without queries. */
+export function getSeatHoldCollection(eventId: string): CollectionDefinition<SeatHold> {
+  return defineCollection(`events/${eventId}/seatHolds`, seatHoldSchema);
+}
 
 /** The expiry decides, because `status` only changes at the next run of `expireOrders`. */
 export function isOrderPayable(order: Order, now: Date): boolean {

@@ -10,7 +10,7 @@ import {
 } from '../tickets/ticket';
 import { eventCancellationCollection, type EventCancellation } from './eventCancellation';
 import { eventNoticeCollection, type EventNotice } from './notice';
-import { MAX_ORDER_QUANTITY, orderCollection, type Order, type RefundStatus } from './order';
+import { orderCollection, type Order, type RefundStatus } from './order';
 import { MAX_WAITLIST_LENGTH, waitlistEntryCollection, type WaitlistEntry } from './waitlistEntry';
 
 const MEMBER_WAITLIST_PAGE_SIZE = 50;
@@ -51,14 +51,6 @@ export function buildUnpaidOrdersQuery(memberId: string): QuerySpec<Order> {
 
 export function buildMemberOrdersQuery(memberId: string): QuerySpec<Order> {
   return createOrderQuery(['memberId', '==', memberId]);
-}
-
-export function buildUnpaidOrdersOfMembersQuery(eventId: string, memberIds: string[]): QuerySpec<Order> {
-  return createOrderQuery(
-    ['eventId', '==', eventId],
-    ['status', '==', 'created'],
-    ['memberId', 'in', memberIds],
-  );
 }
 
 export function buildEventOrdersQuery(eventId: string, filter: OrderFilter): QuerySpec<Order> {
@@ -122,13 +114,6 @@ export function buildConfirmedTicketsOfMembersQuery(eventId: string, memberIds: 
 
 export function buildConfirmedTicketsQuery(eventId: string): QuerySpec<Ticket> {
   return createTicketQuery(['eventId', '==', eventId], ['status', 'in', CONFIRMED_TICKET_STATUSES]);
-}
-
-export function buildTicketsOfOrdersQuery(orderIds: string[]): QuerySpec<Ticket> {
-  return {
-    ...createTicketQuery(['orderId', 'in', orderIds]),
-    limit: MAX_DISJUNCTION_COUNT * MAX_ORDER_QUANTITY,
-  };
 }
 
 export function buildHoldersQuery(eventId: string): QuerySpec<EventHolder> {

@@ -164,7 +164,7 @@ const STEPS_BY_EVENT_KIND = {
       ({ state }) => state.tickets.filter(isTicketConfirmed),
       async ({ memberId, status }, { state }, system) =>
         expect(await isAccepted(system.cancelRsvp(system.getMember(memberId)))).toBe(
-          status === 'valid' && state.event.status === 'published',
+          status === 'valid' || state.event.status === 'cancelled',
         ),
     ),
   },

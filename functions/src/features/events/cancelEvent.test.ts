@@ -93,12 +93,14 @@ describe('cancelEvent', () => {
       });
       const { eventId } = fixture;
       const buyers = await fixture.addMembers(ORDER_COUNT);
-      const orders = buyers.map(({ id }) => buildOrder({ eventId, memberId: id }));
+      const orders = buyers.map(({ id }) => buildOrder({ eventId, memberId: id, ticketIds: [id] }));
       await Promise.all([
         fixture.addDocuments(orderCollection, orders),
         fixture.addDocuments(
           ticketCollection,
-          orders.map(({ id, memberId }) => buildTicket({ eventId, memberId, kind: 'paid', orderId: id })),
+          orders.map(({ id, memberId }) =>
+            buildTicket({ id: memberId, eventId, memberId, kind: 'paid', orderId: id }),
+          ),
         ),
         fixture.addDocuments(
           getHolderCollection(eventId),

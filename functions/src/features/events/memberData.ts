@@ -33,7 +33,7 @@ function isRefundDue(ledger: SeatLedger, order: Order): boolean {
     order.refundStatus === null &&
     ledger.now < ledger.event.startsAt &&
     ledger
-      .listOrderTickets(order.id)
+      .listOrderTickets(order)
       .every(({ memberId, status }) => memberId === order.memberId && status === 'valid')
   );
 }

@@ -20,7 +20,7 @@ function restoreOffer(ledger: SeatLedger, { memberId, offerExpiresAt }: Order): 
 export function failOrder(ledger: SeatLedger, order: Order, failureReason: OrderFailureReason): Order {
   const failedOrder: Order = { ...order, status: 'failed', failureReason };
   ledger.orders.setDocument(failedOrder);
-  for (const ticket of ledger.listOrderTickets(order.id)) {
+  for (const ticket of ledger.listOrderTickets(order)) {
     ledger.tickets.setDocument({ ...ticket, status: 'cancelled' });
   }
   restoreOffer(ledger, order);
@@ -36,7 +36,7 @@ export function confirmOrder(ledger: SeatLedger, order: Order): void {
   // She may have received her own ticket by a transfer or another order since she placed this one.
   const hasOwnTicket = ledger.findOwnTicket(order.memberId) !== undefined;
   ledger.orders.setDocument({ ...order, status: 'paid', failureReason: null });
-  for (const ticket of ledger.listOrderTickets(order.id)) {
+  for (const ticket of ledger.listOrderTickets(order)) {
     const holder = hasOwnTicket && !ticket.isGuest ? { isGuest: true, holderName: '' } : {};
     ledger.tickets.setDocument({ ...ticket, ...holder, status: 'valid', issuedAt: ledger.now });
   }
@@ -52,7 +52,7 @@ export function queueRefund(ledger: SeatLedger, order: Order, refundReason: Refu
     nextRefundAttemptAt: ledger.now,
   });
   const status = refundReason === 'event_cancelled' ? 'cancelled' : 'refunded';
-  for (const ticket of ledger.listOrderTickets(order.id).filter(isTicketConfirmed)) {
+  for (const ticket of ledger.listOrderTickets(order).filter(isTicketConfirmed)) {
     ledger.tickets.setDocument({ ...ticket, status });
   }
 }

@@ -10,9 +10,10 @@ import { changeOrder, readOrder, requireOrder } from './changeOrder';
 import { queueRefund } from './orderTransitions';
 import { sendRefunds } from './refundQueue';
 
-function announceRefund(ledger: SeatLedger, { id, memberId, amountMinor, currency }: Order): void {
+function announceRefund(ledger: SeatLedger, order: Order): void {
+  const { memberId, amountMinor, currency } = order;
   const holderIds = ledger
-    .listOrderTickets(id)
+    .listOrderTickets(order)
     .filter(isTicketConfirmed)
     .map((ticket) => ticket.memberId);
   ledger.addNotice({ type: 'order_refunded', amountMinor, currency }, [memberId]);

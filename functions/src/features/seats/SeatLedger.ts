@@ -5,7 +5,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { eventCollection, type ClubEvent } from '@domain/events/event';
 import type { Member } from '@domain/members/member';
 import type { NoticeContent } from '@domain/ticketing/notice';
-import { orderCollection, type Order } from '@domain/ticketing/order';
+import { getSeatHoldCollection, orderCollection, type Order, type SeatHold } from '@domain/ticketing/order';
 import { waitlistEntryCollection, type WaitlistEntry } from '@domain/ticketing/waitlistEntry';
 import {
   getHolderCollection,
@@ -20,7 +20,7 @@ import { TrackedDocuments } from './TrackedDocuments';
 
 /**
  * One event's seats within one transaction. Every seat change is made here, in memory, and the event's
- * counters and `holders` documents follow from the changed tickets and waitlist entries.
+ * counters, `holders` and `seatHolds` follow from the changed tickets, orders and waitlist entries.
  * A lookup finds only the documents of the `LedgerScope` that was loaded.
  */
 export class SeatLedger {
@@ -29,7 +29,12 @@ export class SeatLedger {
   readonly members = new Map<string, Member>();
   /** For each member whose bookings are loaded, whether her `holders` document exists. */
   readonly storedHolderStates = new Map<string, boolean>();
-  readonly orders = new TrackedDocuments(orderCollection);
+  readonly seatHolds: TrackedDocuments<SeatHold>;
+  readonly orders = new TrackedDocuments(orderCollection, ({ id, memberId, status }, increment) => {
+    if (status !== 'created') return;
+    if (increment === 1) this.seatHolds.setDocument({ id: memberId, orderId: id });
+    else this.seatHolds.deleteDocument(memberId);
+  });
   readonly tickets = new TrackedDocuments(ticketCollection, (ticket, increment) => {
     if (isTicketConfirmed(ticket)) this.event.confirmedSeatCount += increment;
     if (ticket.status === 'pending_payment') this.event.heldSeatCount += increment;
@@ -45,6 +50,7 @@ export class SeatLedger {
     readonly now: Date,
   ) {
     this.event = { ...storedEvent };
+    this.seatHolds = new TrackedDocuments(getSeatHoldCollection(storedEvent.id));
   }
 
   /** The confirmed ticket that admits the member herself rather than a guest. */
@@ -54,12 +60,13 @@ export class SeatLedger {
     )[0];
   }
 
-  listOrderTickets(orderId: string): Ticket[] {
-    return this.tickets.listDocuments((ticket) => ticket.orderId === orderId);
+  listOrderTickets({ ticketIds }: Order): Ticket[] {
+    return ticketIds.flatMap((ticketId) => this.tickets.getDocument(ticketId) ?? []);
   }
 
   findUnpaidOrder(memberId: string): Order | undefined {
-    return this.orders.listDocuments((order) => order.memberId === memberId && order.status === 'created')[0];
+    const seatHold = this.seatHolds.getDocument(memberId);
+    return seatHold && this.orders.getDocument(seatHold.orderId);
   }
 
   findWaitlistEntry(memberId: string): WaitlistEntry | undefined {
@@ -90,6 +97,7 @@ export class SeatLedger {
       transaction.set(getReference(firestore, eventCollection, event.id), event);
     }
     this.orders.writeChanges(firestore, transaction);
+    this.seatHolds.writeChanges(firestore, transaction);
     this.tickets.writeChanges(firestore, transaction, { updatedAt: this.now });
     this.waitlistEntries.writeChanges(firestore, transaction);
     this.writeHolders(transaction);

@@ -1,17 +1,17 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import type { CollectionDefinition, StoredDocument } from '@domain/collection';
-import { getCollection } from '@server/lib/firestore';
+import { getCollection, readDocumentsById } from '@server/lib/firestore';
 
 /** The documents of one collection that a transaction has read, with its uncommitted changes applied. */
 export class TrackedDocuments<Model extends StoredDocument> {
   private readonly documents = new Map<string, Model>();
   private readonly changedIds = new Set<string>();
 
-  /** `countDocument` receives -1 for each version that a change replaces, and 1 for each that it adds. */
+  /** `onChange` receives -1 for each version that a change replaces, and 1 for each that it adds. */
   constructor(
     private readonly collection: CollectionDefinition<Model>,
-    private readonly countDocument?: (document: Model, increment: 1 | -1) => void,
+    private readonly onChange?: (document: Model, increment: 1 | -1) => void,
   ) {}
 
   /** A stored version never replaces an uncommitted change. */
@@ -19,6 +19,20 @@ export class TrackedDocuments<Model extends StoredDocument> {
     for (const document of storedDocuments) {
       if (!this.changedIds.has(document.id)) this.documents.set(document.id, document);
     }
+  }
+
+  /** Reads the documents that are not loaded yet, and returns those of them that exist. */
+  async loadDocuments(
+    firestore: Firestore,
+    transaction: Transaction,
+    documentIds: string[],
+  ): Promise<Model[]> {
+    const unloadedIds = documentIds.filter((documentId) => !this.documents.has(documentId));
+    const documents = [
+      ...(await readDocumentsById(firestore, this.collection, unloadedIds, transaction)).values(),
+    ];
+    this.addStoredDocuments(documents);
+    return documents;
   }
 
   getDocument(documentId: string): Model | undefined {
@@ -32,12 +46,12 @@ export class TrackedDocuments<Model extends StoredDocument> {
   setDocument(document: Model): void {
     this.deleteDocument(document.id);
     this.documents.set(document.id, document);
-    this.countDocument?.(document, 1);
+    this.onChange?.(document, 1);
   }
 
   deleteDocument(documentId: string): void {
     const document = this.documents.get(documentId);
-    if (document !== undefined) this.countDocument?.(document, -1);
+    if (document !== undefined) this.onChange?.(document, -1);
     this.documents.delete(documentId);
     this.changedIds.add(documentId);
   }

@@ -4,12 +4,9 @@ import { splitIntoChunks } from '@domain/arrays';
 import type { QuerySpec, StoredDocument } from '@domain/collection';
 import type { ClubEvent } from '@domain/events/event';
 import { memberCollection } from '@domain/members/member';
-import { orderCollection } from '@domain/ticketing/order';
 import {
   buildConfirmedTicketsOfMembersQuery,
   buildEventWaitlistQuery,
-  buildTicketsOfOrdersQuery,
-  buildUnpaidOrdersOfMembersQuery,
   buildWaitlistEntriesOfMembersQuery,
   MAX_DISJUNCTION_COUNT,
 } from '@domain/ticketing/queries';
@@ -43,14 +40,14 @@ async function queryByIds<Model extends StoredDocument>(
   return (await Promise.all(queries.map((query) => transaction.get(query)))).flatMap(parseSnapshot);
 }
 
-async function loadOrderTickets(
-  ledger: SeatLedger,
+async function loadOrders(
+  { firestore, orders, tickets }: SeatLedger,
   transaction: Transaction,
   orderIds: string[],
 ): Promise<void> {
-  ledger.tickets.addStoredDocuments(
-    await queryByIds(ledger.firestore, transaction, orderIds, buildTicketsOfOrdersQuery),
-  );
+  const loadedOrders = await orders.loadDocuments(firestore, transaction, orderIds);
+  const ticketIds = loadedOrders.flatMap((order) => order.ticketIds);
+  await tickets.loadDocuments(firestore, transaction, ticketIds);
 }
 
 /** Queries only for members with a `holders` document, so a burst of first bookings runs no ticket query. */
@@ -68,6 +65,8 @@ async function loadConfirmedTickets(
     transaction,
   );
   for (const memberId of memberIds) ledger.storedHolderStates.set(memberId, holders.has(memberId));
+  // A cancelled event issues no ticket and keeps its holders, so no decision depends on her other tickets.
+  if (event.status === 'cancelled') return;
   ledger.tickets.addStoredDocuments(
     await queryByIds(
       firestore,
@@ -84,14 +83,10 @@ async function loadUnpaidOrders(
   transaction: Transaction,
   memberIds: string[],
 ): Promise<void> {
-  const { firestore, event } = ledger;
-  if (event.heldSeatCount === 0) return;
-  const orders = await queryByIds(firestore, transaction, memberIds, (buyerIds) =>
-    buildUnpaidOrdersOfMembersQuery(event.id, buyerIds),
-  );
-  const newOrderIds = orders.map(({ id }) => id).filter((id) => ledger.orders.getDocument(id) === undefined);
-  ledger.orders.addStoredDocuments(orders);
-  await loadOrderTickets(ledger, transaction, newOrderIds);
+  if (ledger.event.heldSeatCount === 0) return;
+  const seatHolds = await ledger.seatHolds.loadDocuments(ledger.firestore, transaction, memberIds);
+  const orderIds = seatHolds.map(({ orderId }) => orderId);
+  await loadOrders(ledger, transaction, orderIds);
 }
 
 async function loadWaitlistEntries(
@@ -128,15 +123,13 @@ export async function loadLedger(
   const ledger = new SeatLedger(firestore, event, getCurrentTime());
   const orderIds = scopes.flatMap((scope) => scope.orderIds ?? []);
   const ticketIds = scopes.flatMap((scope) => scope.ticketIds ?? []);
-  const [orders, tickets] = await Promise.all([
-    readDocumentsById(firestore, orderCollection, orderIds, transaction),
-    readDocumentsById(firestore, ticketCollection, ticketIds, transaction),
+  await Promise.all([
+    loadOrders(ledger, transaction, orderIds),
+    ledger.tickets.loadDocuments(firestore, transaction, ticketIds),
   ]);
-  ledger.orders.addStoredDocuments(orders.values());
-  ledger.tickets.addStoredDocuments(tickets.values());
-  await loadOrderTickets(ledger, transaction, [...orders.keys()]);
 
-  const ownerIds = [...orders.values(), ...ledger.tickets.listDocuments()].map(({ memberId }) => memberId);
+  const bookings = [...ledger.orders.listDocuments(), ...ledger.tickets.listDocuments()];
+  const ownerIds = bookings.map(({ memberId }) => memberId);
   const memberIds = [...new Set([...scopes.flatMap((scope) => scope.memberIds ?? []), ...ownerIds])];
   await Promise.all([
     loadMembers(ledger, transaction, memberIds),
