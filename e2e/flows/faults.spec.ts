@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { en } from '@/i18n/en';
 import { SAMPLE_EVENTS } from '@dev/seed/events';
@@ -86,6 +86,13 @@ const FLOWS: Flow[] = [
   },
 ];
 
+/** A network change makes the app check Firestore at once; an idle connection takes up to a minute. */
+async function switchNetwork(page: Page) {
+  await page.context().setOffline(true);
+  await getText(page, /^Offline/).waitFor();
+  await page.context().setOffline(false);
+}
+
 /** The live document may replace the button at any moment, which also ends the flow. */
 async function retryIfOffered(button: Locator) {
   await expect(async () => {
@@ -110,9 +117,11 @@ for (const { callableName, loginName = 'newcomer', path, fields = {}, buttonName
 
     stack.auth.setBlocked(true);
     stack.firestore.setBlocked(true);
+    await switchNetwork(page);
     await expect(getText(page, /^Offline/)).toBeVisible();
     await expect(button).toBeDisabled();
     stack.firestore.setBlocked(false);
+    await switchNetwork(page);
 
     stack.functions.setBlocked(true);
     await button.click();

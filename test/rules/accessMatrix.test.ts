@@ -6,7 +6,19 @@ const OWNER_AND_ADMIN = ['member', 'admin'];
 const OWNED_COLLECTIONS = ['tickets', 'orders', 'waitlistEntries', 'raffleEntries', 'subscriptions'];
 const PRIVATE_COLLECTIONS = ['notifications', 'blocks'];
 const ADMIN_COLLECTIONS = ['referrals', 'reports', 'scans', 'auditLog'];
-const SERVER_COLLECTIONS = ['deliveries', 'deviceTokens', 'rateLimits'];
+const SERVER_COLLECTIONS = [
+  'accountDeletions',
+  'deliveries',
+  'deviceTokens',
+  'emailCodes',
+  'eventCancellations',
+  'eventNotices',
+  'media',
+  'mediaContents',
+  'passkeyChallenges',
+  'passkeys',
+  'rateLimits',
+];
 
 /** Each row is listed with an equality filter on every field of its `data`. */
 const ACCESS_MATRIX = [
