@@ -1,24 +1,14 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
-import type { Mutation } from '@/hooks/useMutation';
-
-import { Button, type ButtonProps } from '../Button';
+import { MutationButton } from '../MutationButton';
 import { Notice } from '../Notice';
 
-/** A button that runs `mutation`, below its error. */
-export function SubmitButton({
-  mutation,
-  ...buttonProps
-}: { mutation: Mutation } & Pick<ButtonProps, 'label' | 'icon' | 'variant'>): ReactNode {
+/** A `MutationButton` below its mutation's error. */
+export function SubmitButton(props: ComponentProps<typeof MutationButton>): ReactNode {
   return (
     <>
-      <Notice message={mutation.errorMessage} />
-      <Button
-        {...buttonProps}
-        isLoading={mutation.isPending}
-        isDisabled={mutation.isDisabled}
-        onPress={mutation.runMutation}
-      />
+      <Notice message={props.mutation.errorMessage} />
+      <MutationButton {...props} />
     </>
   );
 }

@@ -3,7 +3,7 @@ export const passkeys = {
   summary: 'Sign in without a password',
   savedCount: '{{passkeyCount}} saved',
   explanation:
-    'A passkey signs you in with your face, fingerprint or screen lock. There’s nothing to remember or type.',
+    'A passkey signs you in with your face, fingerprint or screen lock. There’s nothing to remember.',
   emptyTitle: 'No passkeys yet',
   add: 'Add a passkey',
   added: 'Passkey added',

@@ -3,7 +3,7 @@ import type { Catalogue } from '../en';
 export const lock: Catalogue['lock'] = {
   setting: 'Yüz ya da parmak iziyle kilitle',
   title: 'Mimoza kilitli',
-  message: 'Açmak için yüzünü ya da parmak izini kullan.',
+  message: 'Yüzünle ya da parmak izinle aç.',
   unlock: 'Kilidi aç',
   prompts: {
     unlock: 'Mimoza’nın kilidini aç',

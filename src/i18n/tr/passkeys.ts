@@ -4,8 +4,7 @@ export const passkeys: Catalogue['passkeys'] = {
   title: 'Geçiş anahtarları',
   summary: 'Şifresiz giriş yap',
   savedCount: '{{passkeyCount}} kayıtlı',
-  explanation:
-    'Geçiş anahtarı sayesinde yüzün, parmak izin ya da ekran kilidinle giriş yaparsın. Bir şey ezberlemen gerekmez.',
+  explanation: 'Geçiş anahtarı sayesinde yüzün, parmak izin ya da ekran kilidinle giriş yaparsın.',
   emptyTitle: 'Henüz geçiş anahtarın yok',
   add: 'Geçiş anahtarı ekle',
   added: 'Geçiş anahtarı eklendi',

@@ -46,7 +46,13 @@ export function FormCheckbox<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   box: {
     width: BOX_SIZE,
     height: BOX_SIZE,

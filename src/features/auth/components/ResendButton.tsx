@@ -1,7 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { AppText } from '@/components/AppText';
+import { layoutStyles } from '@/components/Layout';
+import { MutationButton } from '@/components/MutationButton';
+import { sizes } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useMutation } from '@/hooks/useMutation';
 import { SECOND_MS } from '@domain/time/durations';
@@ -14,15 +18,16 @@ export function ResendButton({ onResend }: { onResend: () => Promise<void> }): R
   const { t } = useTranslation();
   const now = useCurrentTime(SECOND_MS);
   const [sentAt] = useState(now);
-  const { runMutation, isPending, isDisabled } = useMutation(onResend);
+  const resend = useMutation(onResend);
   const seconds = RESEND_DELAY_SECONDS - (now.getTime() - sentAt.getTime()) / SECOND_MS;
+  if (seconds <= 0) return <MutationButton label={t('auth.code.resend')} variant="text" mutation={resend} />;
   return (
-    <Button
-      label={seconds > 0 ? t('auth.code.resendCountdown', { seconds }) : t('auth.code.resend')}
-      variant="text"
-      isLoading={isPending}
-      isDisabled={isDisabled || seconds > 0}
-      onPress={runMutation}
-    />
+    <View style={[layoutStyles.centered, styles.countdown]}>
+      <AppText color="textMuted" isCentered>
+        {t('auth.code.resendCountdown', { seconds })}
+      </AppText>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { minHeight: sizes.touchTarget } });

@@ -4,6 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -11,6 +12,8 @@ import { Divider } from '@/components/Card';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Column, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
+import { Touchable } from '@/components/Touchable';
+import { sizes } from '@/constants/theme';
 import { useMutation } from '@/hooks/useMutation';
 import { openScreen } from '@/lib/routes/navigation';
 
@@ -40,8 +43,10 @@ function PasskeyButton(): ReactNode {
 export function SignInOptions(): ReactNode {
   const { t } = useTranslation();
   const codeRequest = useCodeRequest('sign_in');
-  const openWithEmail = (name: 'PasswordSignIn' | 'Recovery'): void =>
-    openScreen(name, { email: codeRequest.form.getValues('email').trim() });
+  function openWithEmail(name: 'PasswordSignIn' | 'Recovery' | 'SignUp'): void {
+    const email = codeRequest.form.getValues('email').trim();
+    openScreen(name, email === '' ? undefined : { email });
+  }
   return (
     <Column>
       <CodeRequestField {...codeRequest} />
@@ -67,7 +72,21 @@ export function SignInOptions(): ReactNode {
         variant="secondary"
         onPress={() => openWithEmail('PasswordSignIn')}
       />
-      <Button label={t('auth.recovery.title')} variant="text" onPress={() => openWithEmail('Recovery')} />
+      <View>
+        <Button label={t('auth.recovery.title')} variant="text" onPress={() => openWithEmail('Recovery')} />
+        <Touchable onPress={() => openWithEmail('SignUp')} style={styles.signUpButton}>
+          <AppText color="textMuted" isCentered>
+            {t('auth.welcome.newHere')}{' '}
+            <AppText variant="bodyStrong" color="accent">
+              {t('auth.signUp.title')}
+            </AppText>
+          </AppText>
+        </Touchable>
+      </View>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  signUpButton: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

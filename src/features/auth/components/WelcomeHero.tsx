@@ -8,7 +8,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { CoverArt } from '@/components/CoverArt';
 import { Logo } from '@/components/Logo';
-import { spacing } from '@/constants/theme';
+import { colors, radii, spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { changeLocale } from '@/lib/locale';
 import { LANGUAGE_NAMES } from '@domain/locale';
@@ -18,12 +18,8 @@ export function WelcomeHero(): ReactNode {
   const { top } = useSafeAreaInsets();
   const otherLocale = useFormatters().locale === 'en' ? 'tr' : 'en';
   return (
-    <CoverArt
-      seed="welcome"
-      isBranded
-      fade="background"
-      style={[styles.hero, { paddingTop: top + spacing.sm }]}
-    >
+    <View style={[styles.hero, { paddingTop: top + spacing.sm }]}>
+      <CoverArt seed="welcome" isBranded fade="background" style={styles.art} />
       <Button
         label={LANGUAGE_NAMES[otherLocale]}
         icon={Languages}
@@ -38,11 +34,12 @@ export function WelcomeHero(): ReactNode {
         </AppText>
         <AppText variant="title">{t('auth.welcome.tagline')}</AppText>
       </View>
-    </CoverArt>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: spacing.xl },
-  languageButton: { alignSelf: 'flex-start', marginLeft: -spacing.md },
+  hero: { flexGrow: 1, gap: spacing.xs, justifyContent: 'space-between', paddingHorizontal: spacing.xl },
+  languageButton: { alignSelf: 'flex-start', borderRadius: radii.pill, backgroundColor: colors.plumDark },
+  art: { position: 'absolute', top: 0, left: 0, right: 0, height: '100%', maxHeight: 350 },
 });

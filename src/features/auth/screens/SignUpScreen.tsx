@@ -6,6 +6,7 @@ import { SubmitButton } from '@/components/form/SubmitButton';
 import { pendingInvitation } from '@/features/links';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormSubmit, useZodForm } from '@/hooks/useZodForm';
+import type { ScreenProps } from '@/lib/routes';
 import { useStoredValue } from '@/lib/storage/storedValue';
 import { applicationFormSchema, type Application } from '@domain/auth/application';
 
@@ -15,12 +16,12 @@ import { FormScreen } from '../components/FormScreen';
 import { requestEmailCode } from '../services/emailSignIn';
 import { submitApplication } from '../services/submitApplication';
 
-export function SignUpScreen(): ReactNode {
+export function SignUpScreen({ params }: ScreenProps<'SignUp'>): ReactNode {
   const { t } = useTranslation();
   const [application, setApplication] = useState<Application | null>(null);
   const form = useZodForm(applicationFormSchema, {
     firstName: '',
-    email: '',
+    email: params?.email ?? '',
     referralCode: useStoredValue(pendingInvitation)?.referralCode ?? '',
     hasDeclaredEligibility: false,
     hasAcceptedTerms: false,

@@ -4,15 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { ScrollContent } from '@/components/Screen';
-import { Touchable } from '@/components/Touchable';
-import { sizes, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useIsOffline } from '@/lib/connection';
 import type { ScreenProps } from '@/lib/routes';
-import { openScreen } from '@/lib/routes/navigation';
 
 import { SignInOptions } from '../components/SignInOptions';
 import { WelcomeHero } from '../components/WelcomeHero';
@@ -34,14 +31,6 @@ export function WelcomeScreen({ renderSlot }: ScreenProps<'Welcome'>): ReactNode
         )}
         <Column gap="none">
           <SignInOptions />
-          <Touchable onPress={() => openScreen('SignUp')} style={styles.signUpButton}>
-            <AppText color="textMuted" isCentered>
-              {t('auth.welcome.newHere')}{' '}
-              <AppText variant="bodyStrong" color="accent">
-                {t('auth.signUp.title')}
-              </AppText>
-            </AppText>
-          </Touchable>
           {renderSlot('welcomeSections', {})}
         </Column>
       </Column>
@@ -52,5 +41,4 @@ export function WelcomeScreen({ renderSlot }: ScreenProps<'Welcome'>): ReactNode
 const styles = StyleSheet.create({
   content: { gap: spacing.xl, padding: 0 },
   actions: { paddingHorizontal: spacing.xl },
-  signUpButton: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -1,7 +1,7 @@
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { CoverArt } from '@/components/CoverArt';
 import { Column, layoutStyles } from '@/components/Layout';
 import { Logo } from '@/components/Logo';
+import { MutationButton } from '@/components/MutationButton';
 import { Notice } from '@/components/Notice';
 import { colors, spacing } from '@/constants/theme';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
@@ -30,6 +31,18 @@ function useAutomaticPrompt(showPrompt: () => void): void {
   }, [isAppActive, hasPrompted]);
 }
 
+/** Android's back button would otherwise close the hidden screens. */
+function useExitOnBack(): void {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
+
 function FailureNotice(): ReactNode {
   const { t } = useTranslation();
   const failureCount = useStoredValue(storedFailureCount);
@@ -44,11 +57,11 @@ function FailureNotice(): ReactNode {
 /** Asks in place, because sheets are hidden while the app is locked. */
 function SignOutConfirmation({ onCancel }: { onCancel: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { runMutation, isPending } = useMutation(signOut, { allowsOffline: true });
+  const signOutMutation = useMutation(signOut, { allowsOffline: true });
   return (
     <>
       <Notice tone="warning" message={t('lock.signOutWarning')} />
-      <Button label={t('lock.signOut')} variant="danger" isLoading={isPending} onPress={runMutation} />
+      <MutationButton label={t('lock.signOut')} variant="danger" mutation={signOutMutation} />
       <Button label={t('common.cancel')} variant="text" onPress={onCancel} />
     </>
   );
@@ -63,6 +76,7 @@ export function LockScreen(): ReactNode {
     allowsOffline: true,
   });
   useAutomaticPrompt(unlock.runMutation);
+  useExitOnBack();
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.screen]}>
@@ -84,12 +98,7 @@ export function LockScreen(): ReactNode {
         ) : (
           <>
             {isUnavailable ? <Notice tone="warning" message={t('lock.unavailable')} /> : <FailureNotice />}
-            <Button
-              label={t('lock.unlock')}
-              icon={ScanFace}
-              isLoading={unlock.isPending}
-              onPress={unlock.runMutation}
-            />
+            <MutationButton label={t('lock.unlock')} icon={ScanFace} mutation={unlock} />
             <Button
               label={t('lock.useAnotherMethod')}
               variant="text"

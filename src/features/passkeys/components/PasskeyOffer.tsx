@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { IconTile } from '@/components/Icon';
 import { layoutStyles, Row } from '@/components/Layout';
+import { MutationButton } from '@/components/MutationButton';
 import { Sheet } from '@/components/Sheet';
 import { useEmailSignInStore } from '@/features/auth';
 import { useMutation } from '@/hooks/useMutation';
@@ -22,7 +23,7 @@ function dismissOffer(): void {
 function OfferSheet(): ReactNode {
   const { t } = useTranslation();
   const passkeyCount = usePasskeys().value?.passkeys.length;
-  const { runMutation, isPending, isDisabled } = useMutation(addPasskey);
+  const addition = useMutation(addPasskey);
   useEffect(() => {
     if (passkeyCount !== undefined && passkeyCount > 0) dismissOffer();
   }, [passkeyCount]);
@@ -36,7 +37,7 @@ function OfferSheet(): ReactNode {
           {t('passkeys.explanation')}
         </AppText>
       </Row>
-      <Button label={t('passkeys.add')} isLoading={isPending} isDisabled={isDisabled} onPress={runMutation} />
+      <MutationButton label={t('passkeys.add')} mutation={addition} />
       <Button label={t('passkeys.offer.decline')} variant="text" onPress={dismissOffer} />
     </Sheet>
   );

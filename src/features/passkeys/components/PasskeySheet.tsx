@@ -2,9 +2,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/form/FormFields';
 import { SubmitButton } from '@/components/form/SubmitButton';
+import { MutationButton } from '@/components/MutationButton';
 import { Sheet } from '@/components/Sheet';
 import { useMutation } from '@/hooks/useMutation';
 import { useFormSubmit, useZodForm } from '@/hooks/useZodForm';
@@ -51,14 +51,7 @@ export function PasskeySheet({
         onSubmitEditing={() => renaming.runMutation()}
       />
       <SubmitButton label={t('common.save')} mutation={renaming} />
-      <Button
-        label={t('passkeys.removal.action')}
-        icon={Trash}
-        variant="danger"
-        isLoading={removal.isPending}
-        isDisabled={removal.isDisabled}
-        onPress={removal.runMutation}
-      />
+      <MutationButton label={t('passkeys.removal.action')} icon={Trash} variant="danger" mutation={removal} />
     </Sheet>
   );
 }
