@@ -12,7 +12,7 @@ const MAX_PREVIEW_LENGTH = 140;
 const messagePreviewSchema = messageSchema
   .pick({ id: true, senderId: true, createdAt: true })
   .extend({ text: z.string(), isDeleted: z.boolean() });
-export type MessagePreview = z.infer<typeof messagePreviewSchema>;
+type MessagePreview = z.infer<typeof messagePreviewSchema>;
 
 export const conversationKindSchema = z.enum(['private', 'group']);
 

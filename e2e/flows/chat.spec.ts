@@ -192,12 +192,12 @@ test('a long thread opens at its first unread message and loads older pages with
   let releaseRequests;
   const requestGate = new Promise((resolve) => (releaseRequests = resolve));
   await page.route(/Listen\/channel/, (route) => requestGate.then(() => route.continue()));
-  await page.getByTestId('message-list').hover();
   const scrollUpTo = (locator) =>
     expect(async () => {
+      await page.getByTestId('message-list').hover();
       await page.mouse.wheel(0, -2000);
       await expect(locator).toBeInViewport({ ratio: 1, timeout: 500 });
-    }).toPass();
+    }).toPass({ timeout: 30_000 });
   const olderPageButton = getButton(page, 'Show earlier messages');
   await scrollUpTo(olderPageButton);
   const readAnchorOffset = async () => (await getBubble(page, 'Message 48').boundingBox()).y;

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { RefusalError } from '@/lib/errors';
 import { openDestination } from '@/lib/routes/pendingDestination';
 import { copyText } from '@/platform/sharing';
 import { createFakeMediaStore } from '@dev/app/media/fakeMediaStore';
@@ -135,6 +136,18 @@ test('holds later text behind a failed image until Retry', async () => {
     { body: '', imageUrl: `media://${mockPickedImage.id}` },
     { body: 'Look!' },
   ]);
+  warn.mockRestore();
+});
+
+test('names the cause of a refused upload', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  const storeFile = () => Promise.reject(new RefusalError('rate_limited', { minutes: 12 }));
+  await renderApp(createChatBackend([]), { mediaStore: createFakeMediaStore({ storeFile }) });
+  await openThread();
+  await pressButton('Add a photo');
+  await pressButton('Send');
+  await pressButton(/^Message options/);
+  expect(await screen.findByText(/Try again in 12 min/)).toBeOnTheScreen();
   warn.mockRestore();
 });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/form/FormFields';
 import { SubmitButton } from '@/components/form/SubmitButton';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { useFormSubmit, useZodForm } from '@/hooks/useZodForm';
 import { groupFieldsSchema } from '@domain/chat/contracts';
 
@@ -15,17 +15,22 @@ interface GroupNameSheetProps {
   onClose: () => void;
 }
 
-/** The form's state lives inside the sheet, so that a keystroke renders in one pass. */
-function GroupNameForm({
+export function GroupNameSheet({
+  title,
   submitLabel,
   initialName,
   onSubmit,
-}: Omit<GroupNameSheetProps, 'title' | 'onClose'>): ReactNode {
+  onClose,
+}: GroupNameSheetProps): ReactNode {
   const { t } = useTranslation();
   const form = useZodForm(groupFieldsSchema, { name: initialName });
   const submission = useFormSubmit(form, ({ name }) => onSubmit(name));
   return (
-    <>
+    <FormSheet
+      title={title}
+      hasUnsavedText={form.formState.isDirty && !submission.isPending}
+      onClose={onClose}
+    >
       <FormTextField
         control={form.control}
         name="name"
@@ -35,14 +40,6 @@ function GroupNameForm({
         onSubmitEditing={() => submission.runMutation()}
       />
       <SubmitButton label={submitLabel} mutation={submission} />
-    </>
-  );
-}
-
-export function GroupNameSheet({ title, onClose, ...formProps }: GroupNameSheetProps): ReactNode {
-  return (
-    <Sheet title={title} onClose={onClose}>
-      <GroupNameForm {...formProps} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,8 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
-import { useState, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { layoutStyles } from '@/components/Layout';
@@ -47,6 +53,13 @@ export function MessageList({
   const { t } = useTranslation();
   const memberId = useMember().id;
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  /** The row at the top when the list mounts. `undefined` mounts it at the end. */
+  const [mountRowKey, setMountRowKey] = useState(
+    initialRowIndex === null ? undefined : rows[initialRowIndex]?.key,
+  );
+  const topRowKeyRef = useRef(mountRowKey);
+  const mountRowIndex = rows.findIndex(({ key }) => key === mountRowKey);
 
   function renderRow({ item: row }: { item: ThreadRow }): ReactElement {
     if (row.type === 'day') return <DaySeparator date={row.date} />;
@@ -57,12 +70,23 @@ export function MessageList({
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const viewportHeight = nativeEvent.layoutMeasurement.height;
+    if (viewportHeight === 0) return;
     const endDistance = nativeEvent.contentSize.height - nativeEvent.contentOffset.y - viewportHeight;
-    setIsFarFromEnd(endDistance > viewportHeight * SCROLL_ANCHORING.autoscrollToBottomThreshold);
+    const isNearEnd = endDistance <= viewportHeight * SCROLL_ANCHORING.autoscrollToBottomThreshold;
+    setIsFarFromEnd(!isNearEnd);
+    topRowKeyRef.current = isNearEnd ? undefined : rows[listRef.current?.getFirstVisibleIndex() ?? 0]?.key;
   }
 
+  /** A covered screen has no size on web. FlashList would measure each row as empty and lose its position. */
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const hasZeroWidth = nativeEvent.layout.width === 0;
+    setIsCollapsed(hasZeroWidth);
+    if (hasZeroWidth) setMountRowKey(topRowKeyRef.current);
+  }
+
+  if (isCollapsed) return <View style={layoutStyles.fill} onLayout={handleLayout} />;
   return (
-    <View style={layoutStyles.fill}>
+    <View style={layoutStyles.fill} onLayout={handleLayout}>
       <FlashList
         ref={listRef}
         testID="message-list"
@@ -73,7 +97,7 @@ export function MessageList({
         }
         renderItem={renderRow}
         CellRendererComponent={ListCell}
-        initialScrollIndex={initialRowIndex}
+        initialScrollIndex={mountRowIndex === -1 ? null : mountRowIndex}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={hasOlderMessages ? olderPageLoad.runMutation : null}
         onStartReachedThreshold={0.5}

@@ -42,7 +42,11 @@ export function UnsentMessageSheet({
     <MessageSheetFrame
       title={t('chat.notSent')}
       body={entry.body}
-      warning={t(entry.status === 'refused' ? 'chat.unsent.refused' : 'chat.unsent.waiting')}
+      warning={
+        entry.status === 'refused'
+          ? (entry.refusalMessage ?? t('chat.unsent.refused'))
+          : t('chat.unsent.waiting')
+      }
       onClose={onClose}
     >
       <ListRow

@@ -1,5 +1,5 @@
 import type { Backend, Unsubscribe } from '@/lib/backend/backend';
-import { getErrorCode, isConnectionError, isRefusal } from '@/lib/errors';
+import { describeError, getErrorCode, isConnectionError, isRefusal, RefusalError } from '@/lib/errors';
 import { logError, runInBackground } from '@/lib/logging';
 import type { StoredValue } from '@/lib/storage/storedValue';
 import { getMessageCollection } from '@domain/chat/message';
@@ -109,9 +109,10 @@ export class Outbox {
     } catch (error) {
       logError(`Sending message ${clientMessageId}`, error);
       if (!isTransientError(error)) {
-        // The upload can expire before she retries.
         this.patchEntries((other) => other.clientMessageId === clientMessageId, {
           status: 'refused',
+          refusalMessage: error instanceof RefusalError ? describeError(error) : undefined,
+          // The upload can expire before she retries.
           imageUrl: null,
         });
         return true;

@@ -12,5 +12,7 @@ export const outboxEntrySchema = messageSchema
     queuedAt: instantSchema,
     /** `failed` is retried automatically. `refused` waits for the member, and later entries overtake it. */
     status: z.enum(['queued', 'failed', 'refused']),
+    /** The server's reason in her language, such as the upload limit. Security rules give none. */
+    refusalMessage: z.string().optional(),
   });
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
