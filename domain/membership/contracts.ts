@@ -4,8 +4,8 @@ import { defineCallable } from '../callable';
 import { countSchema, createParagraphSchema, emptySchema, idSchema, makeNullable } from '../fields';
 import { memberRoleSchema, memberStatusSchema } from '../members/member';
 
-export const MAX_STATUS_CHANGE_COUNT = 100;
-export const MAX_STATUS_REASON_LENGTH = 500;
+const MAX_STATUS_CHANGE_COUNT = 100;
+const MAX_STATUS_REASON_LENGTH = 500;
 
 export const statusReasonSchema = createParagraphSchema(MAX_STATUS_REASON_LENGTH, 0);
 

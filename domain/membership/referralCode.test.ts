@@ -15,6 +15,6 @@ describe('referralCodeInputSchema', () => {
     expect(referralCodeInputSchema.parse(text)).toBeNull(),
   );
 
-  it('ignores a very long text', () =>
-    expect(referralCodeInputSchema.parse(' '.repeat(1e6) + 'H7RK29MD')).toBeNull());
+  it('refuses a text above the length limit', () =>
+    expect(referralCodeInputSchema.safeParse('A'.repeat(2001)).success).toBe(false));
 });

@@ -17,5 +17,6 @@ export function parseReferralCode(text: string): string | null {
 /** An absent or malformed code becomes `null`, so that it never blocks a sign-up. */
 export const referralCodeInputSchema = z
   .string()
+  .max(MAX_INPUT_LENGTH)
   .nullish()
   .transform((text) => parseReferralCode(text ?? ''));

@@ -19,7 +19,7 @@ export const updateProfileContract = defineCallable({
       ...profileFormSchema.shape,
       locale: localeSchema,
       biometricLock: z.boolean(),
-      notificationSettings: notificationSettingsSchema,
+      notificationSettings: z.strictObject(notificationSettingsSchema.shape),
     })
     .partial(),
   output: emptySchema,

@@ -3,7 +3,8 @@ import type { Catalogue } from '../en';
 export const membership: Catalogue['membership'] = {
   waiting: {
     title: 'Onay bekleniyor',
-    message: 'Başvurun için teşekkürler {{name}}. Üyeliğin onaylanır onaylanmaz seni içeri alacağız.',
+    message:
+      'Başvurun için teşekkürler {{name}}. Üyeliğin onaylanır onaylanmaz kulübün kapıları sana açılacak.',
     received: 'Başvurun alındı',
     review: 'Bir yönetici inceleyecek',
     reviewDetail: 'Kararı {{email}} adresine göndereceğiz.',

@@ -23,6 +23,7 @@ describe('updateProfile', () => {
     [{ role: 'admin' }, 'invalid_input'],
     [{ status: 'active' }, 'invalid_input'],
     [{ tier: 'vip' }, 'invalid_input'],
+    [{ notificationSettings: { unknown: true } }, 'invalid_input'],
     [{ firstName: ' ' }, 'invalid_input'],
     [{ photoUrl: 'https://example.com/photo.png' }, 'invalid_input'],
     [{ photoUrl: 'media://missing' }, 'image_not_found'],

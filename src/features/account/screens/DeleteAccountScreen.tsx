@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { RowGroup } from '@/components/Card';
 import { SubmitButton } from '@/components/form/SubmitButton';
-import { Hint, Notice } from '@/components/Notice';
+import { Hint } from '@/components/Notice';
 import { ScrollContent, StackScreen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { runWithRecentSignIn } from '@/features/auth';
