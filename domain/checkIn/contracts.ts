@@ -37,7 +37,7 @@ export const checkInTicketContract = defineCallable({
       offlineRefusal: makeNullable(scanRefusalSchema),
     })
     .refine(({ qrText, ticketId }) => (qrText === null) !== (ticketId === null), {
-      message: 'Exactly one of qrText and ticketId is required.',
+      error: 'Exactly one of qrText and ticketId is required.',
       path: ['qrText'],
     }),
   output: z.object({

@@ -53,9 +53,8 @@ function getVerdict(page: Page) {
 
 async function admitTicket(page: Page, camera: FakeCamera, ticket: Ticket) {
   await camera.showQrCode(buildQrText(ticket));
-  await expect(getVerdict(page)).toHaveText(
-    new RegExp(`^Checked in.*${formatTicketReference(ticket.reference)}`),
-  );
+  await expect(getVerdict(page)).toContainText(formatTicketReference(ticket.reference));
+  await expect(getVerdict(page)).toHaveText(/^Checked in/);
   await camera.clearView();
 }
 

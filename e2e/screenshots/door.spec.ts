@@ -47,7 +47,7 @@ defineTour('event dashboard', async ({ openApp, captureScreen, text }) => {
   await getText(page, text.checkIn.listAge.now).waitFor();
   await captureScreen(page, 'door-shortcut');
   await page.goto(`/events/${gala.id}`);
-  await getText(page, text.dashboard.scannerSummary).scrollIntoViewIfNeeded();
+  await getText(page, text.dashboard.scannerSummary).evaluate((element) => element.scrollIntoView());
   await captureScreen(page, 'event-detail-organiser');
 
   await getText(page, text.dashboard.summary).click();

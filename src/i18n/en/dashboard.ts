@@ -4,7 +4,7 @@ export const dashboard = {
   summary: 'Tickets, guests and arrivals',
   scanner: 'Door scanner',
   scannerSummary: 'Works without signal',
-  openScanner: 'Open door scanner',
+  openScanner: 'Open scanner',
   duplicate: 'Duplicate event',
   conflicts_one: '{{count}} conflict',
   conflicts_other: '{{count}} conflicts',

@@ -19,6 +19,7 @@ import type { Verdict } from '../services/checkInGuest';
 
 /** The text is already large, and the preview needs the remaining height. */
 const MAX_FONT_SCALE = 1.3;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface BannerProps extends PropsWithChildren {
   tone: OutcomeTone;
@@ -68,7 +69,7 @@ export function VerdictPanel({ state, timeZone, onDismiss }: VerdictPanelProps):
       formatHostNote(t, guest.holderName, guest.hostName),
       guest.orderQuantity > 1 &&
         t('checkIn.scanner.orderPosition', { position: guest.orderPosition, quantity: guest.orderQuantity }),
-      formatTicketReference(guest.reference),
+      formatTicketReference(guest.reference).replace(' ', NO_BREAK_SPACE),
     );
   }
 

@@ -21,15 +21,21 @@ function getGuest(row: GuestRow): Guest {
 
 /** The stored list, with this device's unsynced check-ins and undos applied. */
 export function useGuests(eventId: string): Guest[] {
+  // Deferred, so that a verdict is painted before any pass over the whole list.
   const shards = useDeferredValue(useDeviceStorage(useShallow(() => readGuestShards(eventId))));
   const actions = useDeferredValue(useStoredValue(unsyncedActions));
-  // Both inputs are deferred, so that a verdict is painted before this pass over the whole list.
+  const storedGuests = useMemo(() => shards.flat().map(getGuest), [shards]);
+  const indexesById = useMemo(
+    () => new Map<string | null, number>(storedGuests.map(({ id }, index) => [id, index])),
+    [storedGuests],
+  );
   return useMemo(() => {
-    const guests = new Map<string | null, Guest>(shards.flat().map((row) => [row[0], getGuest(row)]));
+    const guests = storedGuests.slice();
     for (const action of actions) {
-      const guest = action.eventId === eventId ? guests.get(getActionTicketId(action)) : undefined;
-      if (guest !== undefined) guests.set(guest.id, applyAction(guest, action));
+      const index = indexesById.get(getActionTicketId(action)) ?? -1;
+      const guest = guests[index];
+      if (guest !== undefined && action.eventId === eventId) guests[index] = applyAction(guest, action);
     }
-    return [...guests.values()];
-  }, [eventId, shards, actions]);
+    return guests;
+  }, [eventId, storedGuests, indexesById, actions]);
 }
