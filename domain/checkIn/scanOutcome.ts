@@ -17,7 +17,6 @@ export const scanRefusalSchema = z.enum([
   /** Decided only on a device: the ticket may have been issued after the list's last update. */
   'not_listed',
 ]);
-export type ScanRefusal = z.infer<typeof scanRefusalSchema>;
 
 export const scanOutcomeSchema = z.enum(['checked_in', ...scanRefusalSchema.options]);
 export type ScanOutcome = z.infer<typeof scanOutcomeSchema>;

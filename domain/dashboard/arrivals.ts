@@ -4,7 +4,7 @@ export const ARRIVAL_BUCKET_COUNT = 12;
 
 const ROUND_DURATIONS_MS = [5, 10, 15, 20, 30, 60, 120, 240, 360, 720].map((minutes) => minutes * MINUTE_MS);
 
-export interface TimeRange {
+interface TimeRange {
   start: Date;
   /** Exclusive. */
   end: Date;

@@ -11,6 +11,7 @@ import {
   type Scan,
 } from '@domain/checkIn/scan';
 import { decideAdmission, findTokenRefusal, parseCredential } from '@domain/checkIn/scanOutcome';
+import type { CheckInState } from '@domain/checkIn/unsyncedAction';
 import { ticketCollection } from '@domain/tickets/ticket';
 import { addMilliseconds } from '@domain/time/durations';
 import type {
@@ -87,7 +88,7 @@ async function recordScan(
   return scan;
 }
 
-function getCheckInState(scan: Scan): { status: 'checked_in'; checkedInAt: Date; checkInScanId: string } {
+function getCheckInState(scan: Scan): CheckInState {
   return { status: 'checked_in', checkedInAt: scan.scannedAt, checkInScanId: scan.id };
 }
 

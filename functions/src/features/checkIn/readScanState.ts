@@ -10,7 +10,7 @@ import type { DeferredCallerContext } from '@server/lib/callable';
 import { getReference } from '@server/lib/firestore';
 import { createRefusal } from '@server/lib/refusal';
 
-export interface TicketState {
+interface TicketState {
   ticket: Ticket;
   guest: Guest;
   /** The precondition of a write to the ticket. */

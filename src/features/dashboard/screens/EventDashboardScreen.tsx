@@ -31,6 +31,8 @@ import { StatisticTiles } from '../components/StatisticTiles';
 
 /** Aggregation queries have no listeners. Polling also bounds their cost during a burst of sales or arrivals. */
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
+/** Keeps three matches visible between the search field and the keyboard. */
+const SEARCH_RESULTS_HEIGHT = 200;
 
 function EventDashboard({ event, renderSlot }: { event: ClubEvent; renderSlot: RenderSlot }): ReactNode {
   const { t } = useTranslation();
@@ -70,7 +72,7 @@ function EventDashboard({ event, renderSlot }: { event: ClubEvent; renderSlot: R
         </Row>
       }
     >
-      <ScrollContent>
+      <ScrollContent bottomOffset={SEARCH_RESULTS_HEIGHT}>
         <LoadPlaceholder state={loadState} />
         {statistics && (
           <>
