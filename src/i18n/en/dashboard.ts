@@ -1,5 +1,4 @@
 export const dashboard = {
-  organiser: 'Organiser',
   title: 'Dashboard',
   summary: 'Tickets, guests and arrivals',
   scanner: 'Door scanner',

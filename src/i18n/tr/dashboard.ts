@@ -1,7 +1,6 @@
 import type { Catalogue } from '../en';
 
 export const dashboard: Catalogue['dashboard'] = {
-  organiser: 'Organizatör',
   title: 'Etkinlik paneli',
   summary: 'Biletler, katılımcılar ve girişler',
   scanner: 'Kapıda bilet okut',

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
 import { openScreen } from '@/lib/routes/navigation';
 import type { SlotProps } from '@/lib/routes/slots';
 import { useMember } from '@/lib/session/sessionStore';
@@ -14,23 +13,21 @@ export function OrganiserSection({ event }: SlotProps['eventSections']): ReactNo
   const { t } = useTranslation();
   if (useMember().role !== 'admin' || event.status === 'draft') return null;
   return (
-    <Section title={t('dashboard.organiser')}>
-      <RowGroup>
+    <RowGroup>
+      <ListRow
+        icon={ChartColumn}
+        title={t('dashboard.title')}
+        subtitle={t('dashboard.summary')}
+        onPress={() => openScreen('EventDashboard', { eventId: event.id })}
+      />
+      {event.status === 'published' && (
         <ListRow
-          icon={ChartColumn}
-          title={t('dashboard.title')}
-          subtitle={t('dashboard.summary')}
-          onPress={() => openScreen('EventDashboard', { eventId: event.id })}
+          icon={ScanLine}
+          title={t('dashboard.scanner')}
+          subtitle={t('dashboard.scannerSummary')}
+          onPress={() => openScreen('DoorScanner', { eventId: event.id })}
         />
-        {event.status === 'published' && (
-          <ListRow
-            icon={ScanLine}
-            title={t('dashboard.scanner')}
-            subtitle={t('dashboard.scannerSummary')}
-            onPress={() => openScreen('DoorScanner', { eventId: event.id })}
-          />
-        )}
-      </RowGroup>
-    </Section>
+      )}
+    </RowGroup>
   );
 }
