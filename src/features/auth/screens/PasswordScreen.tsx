@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
+import { colors } from '@/constants/theme';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormSubmit, useZodForm } from '@/hooks/useZodForm';
 import { showToast } from '@/lib/overlays/toast';
@@ -33,7 +35,13 @@ export function PasswordScreen(): ReactNode {
       message={t('auth.password.message')}
     >
       {/* Tells a password manager which account the password belongs to. */}
-      <TextField label={t('auth.email')} value={email} autoComplete="username" readOnly />
+      <TextField
+        label={t('auth.email')}
+        value={email}
+        autoComplete="username"
+        readOnly
+        style={styles.readOnlyInput}
+      />
       <FormPasswordField
         control={form.control}
         name="password"
@@ -47,3 +55,5 @@ export function PasswordScreen(): ReactNode {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ readOnlyInput: { color: colors.textMuted } });

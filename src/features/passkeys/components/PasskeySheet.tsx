@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/form/FormFields';
 import { SubmitButton } from '@/components/form/SubmitButton';
+import { FormSheet } from '@/components/FormSheet';
 import { MutationButton } from '@/components/MutationButton';
-import { Sheet } from '@/components/Sheet';
 import { useMutation } from '@/hooks/useMutation';
 import { useFormSubmit, useZodForm } from '@/hooks/useZodForm';
 import { requestConfirmation } from '@/lib/overlays/confirmation';
@@ -41,7 +41,7 @@ export function PasskeySheet({
     showToast(t('passkeys.removal.done'));
   });
   return (
-    <Sheet title={t('passkeys.edit')} onClose={onClose}>
+    <FormSheet hasUnsavedText={form.formState.isDirty} title={t('passkeys.edit')} onClose={onClose}>
       <FormTextField
         control={form.control}
         name="name"
@@ -52,6 +52,6 @@ export function PasskeySheet({
       />
       <SubmitButton label={t('common.save')} mutation={renaming} />
       <MutationButton label={t('passkeys.removal.action')} icon={Trash} variant="danger" mutation={removal} />
-    </Sheet>
+    </FormSheet>
   );
 }
