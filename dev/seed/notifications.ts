@@ -66,7 +66,6 @@ export function buildNotification(
       en: { title: 'Reminder', body: 'See you tomorrow.' },
       tr: { title: 'Hatırlatma', body: 'Yarın görüşürüz.' },
     },
-    mentionedMemberId: null,
     isRead: false,
     createdAt: new Date(),
     ...overrides,

@@ -4,7 +4,7 @@ import { defineCollection } from '../collection';
 import { idSchema, instantSchema, makeNullable } from '../fields';
 
 /** Keeps an image below Firestore's 1 MiB document limit. */
-export const MAX_IMAGE_KILOBYTES = 700;
+const MAX_IMAGE_KILOBYTES = 700;
 export const MAX_IMAGE_BASE64_LENGTH = Math.floor((MAX_IMAGE_KILOBYTES * 1000) / 3) * 4;
 
 /** The HTTP function that serves images. */

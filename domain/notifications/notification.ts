@@ -19,7 +19,6 @@ const addressedNoticeSchema = z.object({
 /** An inbox entry. It holds every locale, so that it follows the language switch. */
 export const notificationSchema = addressedNoticeSchema.extend({
   text: z.record(localeSchema, notificationTextSchema),
-  mentionedMemberId: makeNullable(idSchema),
   isRead: z.boolean(),
   createdAt: instantSchema,
 });

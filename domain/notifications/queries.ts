@@ -51,11 +51,3 @@ export function buildUnreadInboxQuery(memberId: string, limit = BATCH_SIZE): Que
     limit,
   };
 }
-
-export function buildMentioningNotificationsQuery(memberId: string): QuerySpec<InboxNotification> {
-  return {
-    collection: notificationCollection,
-    filters: [['mentionedMemberId', '==', memberId]],
-    limit: BATCH_SIZE,
-  };
-}

@@ -24,6 +24,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: require('react-native').View,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('expo-application', () => ({ getInstallReferrerAsync: async () => '' }));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => require('node:crypto').randomUUID(),

@@ -23,11 +23,13 @@ const postLocalNotification: PushReceiver = ({ id, payload }) =>
   scheduleNotificationAsync({
     identifier: id,
     content: payload,
-    trigger: {
-      type: SchedulableTriggerInputTypes.TIME_INTERVAL,
-      channelId: ANDROID_CHANNEL_ID,
-      seconds: simulatesBackground.getValue() ? BACKGROUND_DELAY_SECONDS : 1,
-    },
+    trigger: simulatesBackground.getValue()
+      ? {
+          channelId: ANDROID_CHANNEL_ID,
+          type: SchedulableTriggerInputTypes.TIME_INTERVAL,
+          seconds: BACKGROUND_DELAY_SECONDS,
+        }
+      : { channelId: ANDROID_CHANNEL_ID },
   });
 
 export function FakePushHost(): null {

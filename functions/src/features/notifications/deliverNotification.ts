@@ -27,20 +27,11 @@ export interface NotificationRequest {
   category: NotificationCategory;
   destination: Destination | null;
   composeText: (locale: Locale, recipient: Member) => NotificationText;
-  /** Another member whom the text names. Deleting her account deletes the inbox entries. */
-  mentionedMemberId?: string | null;
 }
 
 async function recordDeliveries(
   { firestore, getCurrentTime }: Dependencies,
-  {
-    idempotencyKey,
-    recipientIds,
-    category,
-    destination,
-    composeText,
-    mentionedMemberId = null,
-  }: NotificationRequest,
+  { idempotencyKey, recipientIds, category, destination, composeText }: NotificationRequest,
 ): Promise<Delivery[]> {
   const recipients = await readDocumentsById(firestore, memberCollection, recipientIds);
   const getDeliveryId = (memberId: string): string => deriveDocumentId(idempotencyKey, memberId);
@@ -63,7 +54,7 @@ async function recordDeliveries(
       const text = mapLocales((locale) => composeText(locale, recipient));
       const channels = selectChannels(category, recipient.notificationSettings);
       if (channels.inbox) {
-        const notification = { ...address, text, mentionedMemberId, isRead: false, createdAt: now };
+        const notification = { ...address, text, isRead: false, createdAt: now };
         transaction.set(getReference(firestore, notificationCollection, address.id), notification);
       }
       const pendingChannels = (['push', 'mail'] as const).filter((channel) => channels[channel]);

@@ -2,7 +2,6 @@ import {
   buildDeviceTokensQuery,
   buildInboxQuery,
   buildMemberDeliveriesQuery,
-  buildMentioningNotificationsQuery,
 } from '@domain/notifications/queries';
 import type { ServerFeature } from '@server/lib/feature';
 import { deleteAllPages, readAllPages } from '@server/lib/firestore';
@@ -27,6 +26,5 @@ export const eraseMemberData: ServerFeature['eraseMemberData'] = async ({ firest
     deleteAllPages(firestore, buildDeviceTokensQuery(id)),
     deleteAllPages(firestore, buildInboxQuery(id)),
     deleteAllPages(firestore, buildMemberDeliveriesQuery(id)),
-    deleteAllPages(firestore, buildMentioningNotificationsQuery(id)),
   ]);
 };

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 
+import { runAfterPaint } from '@/lib/afterPaint';
 import type { Unsubscribe } from '@/lib/backend/backend';
 import { callFunction } from '@/lib/backend/callFunction';
 import { useIsOffline } from '@/lib/connection';
@@ -22,11 +23,11 @@ function PushListener({ pushService }: { pushService: PushService }): null {
   useEffect(() => {
     let subscriptions: Unsubscribe[] = [];
     // Subscribing evaluates the notifications library, which must not delay the first frame.
-    const frame = requestAnimationFrame(() => {
+    const cancelTask = runAfterPaint(() => {
       subscriptions = [pushService.onForegroundPush(handleForegroundPush), pushService.onTap(handleTap)];
     });
     return () => {
-      cancelAnimationFrame(frame);
+      cancelTask();
       for (const unsubscribe of subscriptions) unsubscribe();
     };
   }, [pushService]);
