@@ -1,5 +1,4 @@
 import { PAGE_SIZE, type QueryFilter, type QuerySpec } from '../collection';
-import { CONFIRMED_TICKET_STATUSES, ticketCollection, type Ticket } from '../tickets/ticket';
 import { MAX_ENTRIES_PER_MEMBER, MAX_WINNER_COUNT } from './contracts';
 import { raffleCollection, type Raffle, type RaffleStatus } from './raffle';
 import { raffleEntryCollection, type RaffleEntry } from './raffleEntry';
@@ -125,20 +124,4 @@ export function buildEntriesByResultQuery(
     ],
     result === 'won' ? MAX_WINNER_COUNT : SERVER_PAGE_SIZE,
   );
-}
-
-export function buildQualifyingTicketsQuery(eventId: string): QuerySpec<Ticket> {
-  return {
-    collection: ticketCollection,
-    filters: [
-      ['eventId', '==', eventId],
-      ['status', 'in', CONFIRMED_TICKET_STATUSES],
-    ],
-    limit: SERVER_PAGE_SIZE,
-  };
-}
-
-export function buildOwnQualifyingTicketQuery(eventId: string, memberId: string): QuerySpec<Ticket> {
-  const { collection, filters = [] } = buildQualifyingTicketsQuery(eventId);
-  return { collection, filters: [...filters, ['memberId', '==', memberId]], limit: 1 };
 }

@@ -86,7 +86,9 @@ test('an interrupted verification and a lost renewal are recovered at the next s
 });
 
 test('a member restores a purchase from another device, then cancels its renewal', async ({ openApp }) => {
-  const page = await openApp('newcomer', { path: '/vip' });
+  const page = await openApp('newcomer');
+  await selectTab(page, 'Profile');
+  await getButton(page, /^Upgrade to VIP/).click();
   await getButton(page, 'Restore purchases').click();
   await expect(getText(page, 'no active VIP subscription')).toBeVisible();
 

@@ -103,7 +103,7 @@ test('an admin publishes a raffle', async () => {
   fireEvent.changeText(await screen.findByLabelText('Title'), ' Spa  Day ');
   fireEvent.changeText(screen.getByLabelText('Prize'), 'For two');
   fireEvent.changeText(screen.getByLabelText('Number of winners'), '3');
-  fireEvent.press(screen.getByText('Publish'));
+  await act(async () => fireEvent.press(screen.getByText('Publish')));
 
   await waitFor(() =>
     expect(saveRaffle).toHaveBeenCalledWith(

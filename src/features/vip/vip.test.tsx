@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { openScreen, openTab } from '@/lib/routes/navigation';
+import { openScreen } from '@/lib/routes/navigation';
 import { buildMember } from '@dev/seed/factories';
 import { getCapabilitiesContract } from '@domain/capabilities/contracts';
 import { memberCollection } from '@domain/members/member';
@@ -25,8 +25,7 @@ function setUpStore() {
   };
   async function startPurchase() {
     await renderApp(backend, { billing });
-    act(() => openTab('Profile'));
-    fireEvent.press(await screen.findByText('Upgrade to VIP'));
+    act(() => openScreen('VipUpgrade'));
     fireEvent.press(await screen.findByText('Subscribe'));
     await waitFor(() => expect(billing.purchase).toHaveBeenCalled());
   }

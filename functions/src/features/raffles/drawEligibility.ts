@@ -2,9 +2,10 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { isVip, memberCollection, type Member } from '@domain/members/member';
 import { findEligibilityViolation } from '@domain/raffles/eligibility';
-import { buildLatestEntriesQuery, buildQualifyingTicketsQuery } from '@domain/raffles/queries';
+import { buildLatestEntriesQuery } from '@domain/raffles/queries';
 import type { Raffle } from '@domain/raffles/raffle';
 import type { RaffleEntry } from '@domain/raffles/raffleEntry';
+import { buildConfirmedTicketsQuery } from '@domain/ticketing/queries';
 import type { Dependencies } from '@server/lib/dependencies';
 import { iteratePages, readAllPages, readDocumentsById } from '@server/lib/firestore';
 
@@ -28,7 +29,7 @@ export async function partitionEntries(
 ): Promise<Record<'eligibleEntries' | 'excludedEntries', RaffleEntry[]>> {
   const now = getCurrentTime();
   const tickets =
-    raffle.eventId === null ? [] : await readAllPages(firestore, buildQualifyingTicketsQuery(raffle.eventId));
+    raffle.eventId === null ? [] : await readAllPages(firestore, buildConfirmedTicketsQuery(raffle.eventId));
   const holderIds = new Set(listMemberIds(tickets));
   const eligibleEntries: RaffleEntry[] = [];
   const excludedEntries: RaffleEntry[] = [];

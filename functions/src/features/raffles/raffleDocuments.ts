@@ -1,8 +1,8 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import type { QuerySpec, StoredDocument } from '@domain/collection';
-import { buildOwnQualifyingTicketQuery } from '@domain/raffles/queries';
 import { raffleCollection, type Raffle } from '@domain/raffles/raffle';
+import { buildConfirmedTicketsOfMembersQuery } from '@domain/ticketing/queries';
 import { createQuery, getReference } from '@server/lib/firestore';
 import { createRefusal } from '@server/lib/refusal';
 
@@ -31,6 +31,7 @@ export async function hasQualifyingTicket(
   memberId: string,
 ): Promise<boolean> {
   return (
-    eventId !== null && hasMatch(firestore, transaction, buildOwnQualifyingTicketQuery(eventId, memberId))
+    eventId !== null &&
+    hasMatch(firestore, transaction, buildConfirmedTicketsOfMembersQuery(eventId, [memberId]))
   );
 }

@@ -3,22 +3,21 @@ import Gift from 'lucide-react-native/icons/gift';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CountBadge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
+import { QueueRow } from '@/components/QueueRow';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { openScreen } from '@/lib/routes/navigation';
-import { PAGE_SIZE } from '@domain/collection';
 import { buildAdminRafflesQuery } from '@domain/raffles/queries';
 
 export function PendingDrawsRow(): ReactNode {
   const { t } = useTranslation();
-  const { items } = useCachedQuery(buildAdminRafflesQuery('closed'), 'adminRaffles/closed');
+  const queue = useCachedQuery(buildAdminRafflesQuery('closed'), 'adminRaffles/closed');
   return (
-    <ListRow
+    <QueueRow
+      queue={queue}
       icon={Dices}
       title={t('raffles.admin.queueTitle')}
       subtitle={t('raffles.admin.queueSummary')}
-      trailing={<CountBadge count={items.length} maxCount={PAGE_SIZE - 1} />}
       onPress={() => openScreen('AdminRaffles', { status: 'closed' })}
     />
   );

@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
+import { MutationButton } from '@/components/MutationButton';
 import { Hint } from '@/components/Notice';
 import { useMutation } from '@/hooks/useMutation';
 import { callFunction } from '@/lib/backend/callFunction';
@@ -16,7 +16,7 @@ import { SECOND_MS } from '@domain/time/durations';
 export function DrawFooter({ raffle, isOpen }: { raffle: Raffle; isOpen: boolean }): ReactNode {
   const { t } = useTranslation();
   const count = raffle.winnerCount;
-  const { runMutation, isPending, isDisabled } = useMutation(async () => {
+  const mutation = useMutation(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('raffles.draw.confirmTitle', { count }),
       message: t('raffles.draw.confirmMessage'),
@@ -33,12 +33,10 @@ export function DrawFooter({ raffle, isOpen }: { raffle: Raffle; isOpen: boolean
   return (
     <>
       {isOpen && <Hint icon={Info} message={t('refusals.raffle_still_open')} />}
-      <Button
+      <MutationButton
         label={t('raffles.draw.start', { count })}
         icon={Dices}
-        isLoading={isPending}
-        isDisabled={isDisabled || isOpen}
-        onPress={runMutation}
+        mutation={{ ...mutation, isDisabled: mutation.isDisabled || isOpen }}
       />
     </>
   );

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { cardStyles } from '@/components/Card';
 import { CoverArt } from '@/components/CoverArt';
 import { IconTile } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
+import { MutationButton } from '@/components/MutationButton';
 import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/constants/theme';
 import { useCachedDocument } from '@/hooks/useCachedDocument';
@@ -29,7 +29,7 @@ function TicketRequirement({ eventId }: { eventId: string }): ReactNode {
 export function RaffleCard({ raffle, entry }: Participation): ReactNode {
   const { t } = useTranslation();
   const { remainingTime } = useRaffleText(raffle);
-  const { runMutation, isPending, isDisabled, violation } = useEnterRaffle({ raffle, entry });
+  const { mutation, violation } = useEnterRaffle({ raffle, entry });
   const isWelcome = raffle.kind === 'welcome';
 
   const content = (
@@ -63,13 +63,11 @@ export function RaffleCard({ raffle, entry }: Participation): ReactNode {
         </Column>
       </Touchable>
       {(!isWelcome || violation === null) && (
-        <Button
+        <MutationButton
           label={t('raffles.enter')}
           aria-label={t('raffles.enterNamed', { title: raffle.title })}
           isCompact
-          isLoading={isPending}
-          isDisabled={isDisabled}
-          onPress={runMutation}
+          mutation={mutation}
           style={styles.button}
         />
       )}
@@ -90,7 +88,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   cover: { flexDirection: 'row', alignItems: 'flex-end' },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: CARD_PADDING },
-  coverSummary: { minHeight: 144, alignItems: 'flex-end' },
+  coverSummary: { minHeight: 168, alignItems: 'flex-end' },
   badge: { marginBottom: spacing.xs },
   title: { fontSize: 17, lineHeight: 22 },
   button: { margin: CARD_PADDING, marginLeft: 0 },

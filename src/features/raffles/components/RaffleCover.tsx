@@ -10,6 +10,8 @@ import { Section } from '@/components/Section';
 import { spacing } from '@/constants/theme';
 import type { Raffle } from '@domain/raffles/raffle';
 
+export const RAFFLE_COVER_HEIGHT = 192;
+
 /** The title on its cover art, below the badges in `children`, and then the prize. */
 export function RaffleCover({
   raffle,
@@ -34,5 +36,5 @@ export function RaffleCover({
 }
 
 const styles = StyleSheet.create({
-  cover: { minHeight: 176, justifyContent: 'flex-end', gap: spacing.sm, padding: spacing.lg },
+  cover: { minHeight: RAFFLE_COVER_HEIGHT, justifyContent: 'flex-end', gap: spacing.sm, padding: spacing.lg },
 });

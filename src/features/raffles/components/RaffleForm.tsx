@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
 import {
   FormDateTimeField,
@@ -12,7 +11,7 @@ import {
   FormSwitchRow,
   FormTextField,
 } from '@/components/form/FormFields';
-import { Notice } from '@/components/Notice';
+import { SubmitButton } from '@/components/form/SubmitButton';
 import { ScrollContent, StackScreen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -43,7 +42,7 @@ export function RaffleForm({ raffle }: { raffle?: Raffle }): ReactNode {
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
 
-  const { runMutation, isPending, isDisabled, errorMessage } = useFormSubmit(form, async (fields) => {
+  const submission = useFormSubmit(form, async (fields) => {
     const now = new Date();
     const closesEarly = raffle && getRaffleStatus(raffle, now) === 'open' && new Date(fields.closesAt) <= now;
     const isConfirmed =
@@ -64,15 +63,7 @@ export function RaffleForm({ raffle }: { raffle?: Raffle }): ReactNode {
     <StackScreen
       title={t(raffle ? 'raffles.form.editTitle' : 'raffles.form.newTitle')}
       footer={
-        <>
-          <Notice message={errorMessage} />
-          <Button
-            label={t(raffle ? 'common.save' : 'raffles.form.publish')}
-            isLoading={isPending}
-            isDisabled={isDisabled}
-            onPress={runMutation}
-          />
-        </>
+        <SubmitButton label={t(raffle ? 'common.save' : 'raffles.form.publish')} mutation={submission} />
       }
     >
       <ScrollContent>

@@ -22,10 +22,10 @@ export interface Participation {
 }
 
 /** The Enter action. It is disabled while the server would refuse it with `violation`. */
-export function useEnterRaffle({
-  raffle,
-  entry,
-}: Participation): Mutation & { violation: EntryViolation | null } {
+export function useEnterRaffle({ raffle, entry }: Participation): {
+  mutation: Mutation;
+  violation: EntryViolation | null;
+} {
   const { t } = useTranslation();
   const welcomeEntries = useCachedQuery(
     buildWelcomeEntryQuery(useMember().id),
@@ -43,5 +43,5 @@ export function useEnterRaffle({
     await callFunction(enterRaffleContract, { raffleId: raffle.id, requestId: randomUUID() });
     showToast(t('raffles.entered'));
   });
-  return { ...mutation, violation, isDisabled: mutation.isDisabled || violation !== null };
+  return { violation, mutation: { ...mutation, isDisabled: mutation.isDisabled || violation !== null } };
 }

@@ -8,6 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { VipBadge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { LoadPlaceholder } from '@/components/LoadPlaceholder';
+import { MutationButton } from '@/components/MutationButton';
 import { Hint, Notice } from '@/components/Notice';
 import { ScrollContent, StackScreen } from '@/components/Screen';
 import { useCachedDocument } from '@/hooks/useCachedDocument';
@@ -17,9 +19,9 @@ import { useMember } from '@/lib/session/sessionStore';
 import { raffleCollection } from '@domain/raffles/raffle';
 
 import { EntryBadge } from '../components/EntryBadge';
-import { RaffleCover } from '../components/RaffleCover';
+import { RAFFLE_COVER_HEIGHT, RaffleCover } from '../components/RaffleCover';
 import { RaffleFacts } from '../components/RaffleFacts';
-import { RafflePlaceholder } from '../components/RaffleLoader';
+import { RaffleNotFound } from '../components/RaffleLoader';
 import { RaffleRules } from '../components/RaffleRules';
 import { WinnerCard } from '../components/WinnerCard';
 import { useEnterRaffle, type Participation } from '../core/useEnterRaffle';
@@ -27,15 +29,13 @@ import { useOwnEntry } from '../core/useOwnEntries';
 
 function EntryFooter({ raffle, entry }: Participation): ReactNode {
   const { t } = useTranslation();
-  const { runMutation, isPending, isDisabled, violation } = useEnterRaffle({ raffle, entry });
+  const { mutation, violation } = useEnterRaffle({ raffle, entry });
   return (
     <>
       {violation !== null && <Hint icon={Info} message={t(`refusals.${violation}`)} />}
-      <Button
+      <MutationButton
         label={t(entry && violation === null ? 'raffles.enterAgain' : 'raffles.enter')}
-        isLoading={isPending}
-        isDisabled={isDisabled}
-        onPress={runMutation}
+        mutation={mutation}
       />
     </>
   );
@@ -50,8 +50,17 @@ export function RaffleDetailScreen({ params: { raffleId } }: ScreenProps<'Raffle
   const { entry } = entryResult;
   // Her entry still has the title and prize when she is offline or her VIP has lapsed.
   const summary = raffle ?? (entry && { ...entry, id: raffleId });
-  if (summary === undefined)
-    return <RafflePlaceholder state={raffle === null ? entryResult : raffleResult} />;
+  if (summary === undefined) {
+    const loadState = raffle === null ? entryResult : raffleResult;
+    return (
+      <StackScreen title={t('raffles.detail.title')}>
+        <ScrollContent>
+          <LoadPlaceholder state={loadState} cardCount={1} coverHeight={RAFFLE_COVER_HEIGHT} />
+          {loadState.status === 'ready' && <RaffleNotFound />}
+        </ScrollContent>
+      </StackScreen>
+    );
+  }
 
   return (
     <StackScreen

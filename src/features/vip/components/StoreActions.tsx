@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { layoutStyles, Row } from '@/components/Layout';
+import { MutationButton } from '@/components/MutationButton';
 import { Hint, Notice } from '@/components/Notice';
 import { useMutation } from '@/hooks/useMutation';
 import { isConnectionError } from '@/lib/errors';
@@ -32,22 +32,19 @@ export function PurchaseFooter({ billing, product }: Storefront): ReactNode {
     if (isActive) showToast(t('vip.purchased'));
     else showToast(t('vip.noSubscription'), 'error');
   }
-  const { runMutation, isPending, isDisabled, errorMessage } = useMutation(purchaseVip, {
-    errorDisplay: 'inline',
-  });
+  const mutation = useMutation(purchaseVip, { errorDisplay: 'inline' });
 
-  const buttonProps = { isDisabled, isLoading: isPending, onPress: runMutation };
   if (unverifiedReceipt !== null) {
     return (
       <>
         <Notice tone="warning" message={t('vip.unverified')} />
-        <Button {...buttonProps} label={t('common.retry')} />
+        <MutationButton mutation={mutation} label={t('common.retry')} />
       </>
     );
   }
   return (
     <>
-      <Notice message={errorMessage} />
+      <Notice message={mutation.errorMessage} />
       <Row gap="xl">
         <View accessible style={layoutStyles.shrink}>
           <AppText variant="figure">{product.formattedPrice}</AppText>
@@ -55,7 +52,7 @@ export function PurchaseFooter({ billing, product }: Storefront): ReactNode {
             {t(`vip.periods.${product.period}`)}
           </AppText>
         </View>
-        <Button {...buttonProps} label={t('vip.subscribe')} style={layoutStyles.grow} />
+        <MutationButton mutation={mutation} label={t('vip.subscribe')} style={layoutStyles.grow} />
       </Row>
     </>
   );
@@ -67,36 +64,22 @@ export function ManagementFooter({
   subscription,
 }: Storefront & { subscription: Subscription | undefined }): ReactNode {
   const { t } = useTranslation();
-  const { runMutation, isDisabled } = useMutation(() => runSystemPrompt(() => billing.openManagementPage()));
+  const mutation = useMutation(() => runSystemPrompt(() => billing.openManagementPage()));
   if (subscription !== undefined && subscription.store !== product.store) {
     return (
       <Hint icon={Info} message={t('vip.otherStore', { store: t(`vip.stores.${subscription.store}`) })} />
     );
   }
   return (
-    <Button
-      label={t('vip.manage')}
-      icon={ExternalLink}
-      variant="secondary"
-      isDisabled={isDisabled}
-      onPress={runMutation}
-    />
+    <MutationButton label={t('vip.manage')} icon={ExternalLink} variant="secondary" mutation={mutation} />
   );
 }
 
 export function RestoreButton({ billing }: Storefront): ReactNode {
   const { t } = useTranslation();
-  const { runMutation, isPending, isDisabled } = useMutation(async () => {
+  const mutation = useMutation(async () => {
     if (await restorePurchases(billing)) showToast(t('vip.restored'));
     else showToast(t('vip.noSubscription'), 'error');
   });
-  return (
-    <Button
-      label={t('vip.restore')}
-      variant="text"
-      isLoading={isPending}
-      isDisabled={isDisabled}
-      onPress={runMutation}
-    />
-  );
+  return <MutationButton label={t('vip.restore')} variant="text" mutation={mutation} />;
 }

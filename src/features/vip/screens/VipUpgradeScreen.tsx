@@ -31,15 +31,23 @@ const BENEFITS = [
   { name: 'badge', icon: Crown },
 ] as const;
 
-function RenewalTerms(storefront: Storefront): ReactNode {
+function SubscriptionTerms({
+  storefront,
+  willRenew,
+}: {
+  storefront: Storefront;
+  willRenew: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { formattedPrice, period, store } = storefront.product;
   return (
     <Column gap="none">
-      <AppText variant="small" color="textMuted" isCentered>
-        {t(`vip.renewalTerms.${period}`, { price: formattedPrice, store: t(`vip.stores.${store}`) })}{' '}
-        {t('vip.renewalTerms.cancellation')}
-      </AppText>
+      {willRenew && (
+        <AppText variant="small" color="textMuted" isCentered>
+          {t(`vip.renewalTerms.${period}`, { price: formattedPrice, store: t(`vip.stores.${store}`) })}{' '}
+          {t('vip.renewalTerms.cancellation')}
+        </AppText>
+      )}
       <Row gap="none" isWrapping style={layoutStyles.centered}>
         {(['terms', 'privacy'] as const).map((pageName) => (
           <Touchable key={pageName} role="link" onPress={() => openLegalPage(pageName)} style={styles.link}>
@@ -91,7 +99,9 @@ export function VipUpgradeScreen(): ReactNode {
           </RowGroup>
         </Section>
         <LoadPlaceholder state={storefrontResult} cardCount={1} />
-        {storefront && <RenewalTerms {...storefront} />}
+        {storefront && (
+          <SubscriptionTerms storefront={storefront} willRenew={status?.subscription?.willRenew ?? true} />
+        )}
         {storefront === null && status === null && (
           <EmptyState
             icon={Hourglass}
