@@ -4,6 +4,8 @@ import { raffleCollection, type Raffle, type RaffleStatus } from './raffle';
 import { raffleEntryCollection, type RaffleEntry } from './raffleEntry';
 
 const SERVER_PAGE_SIZE = 500;
+/** A draw reads its pages one after another, so its duration depends on their number. */
+const DRAW_PAGE_SIZE = 2500;
 /** The first page also marks the open raffles that the member has entered. */
 const OWN_ENTRIES_PAGE_SIZE = 100;
 
@@ -107,10 +109,13 @@ export function buildRaffleEntriesQuery(raffleId: string): QuerySpec<RaffleEntry
 
 /** One entry per member who has entered the raffle. */
 export function buildLatestEntriesQuery(raffleId: string): QuerySpec<RaffleEntry> {
-  return createEntriesQuery([
-    ['raffleId', '==', raffleId],
-    ['isLatest', '==', true],
-  ]);
+  return createEntriesQuery(
+    [
+      ['raffleId', '==', raffleId],
+      ['isLatest', '==', true],
+    ],
+    DRAW_PAGE_SIZE,
+  );
 }
 
 export function buildEntriesByResultQuery(
@@ -122,6 +127,6 @@ export function buildEntriesByResultQuery(
       ['raffleId', '==', raffleId],
       ['result', '==', result],
     ],
-    result === 'won' ? MAX_WINNER_COUNT : SERVER_PAGE_SIZE,
+    result === 'won' ? MAX_WINNER_COUNT : DRAW_PAGE_SIZE,
   );
 }

@@ -6,7 +6,6 @@ import { countSchema, idSchema, instantSchema, makeNullable } from '../fields';
 /** In display order. */
 export const RAFFLE_KINDS = ['welcome', 'standalone', 'event'] as const;
 export const raffleKindSchema = z.enum(RAFFLE_KINDS);
-export type RaffleKind = z.infer<typeof raffleKindSchema>;
 
 export const RAFFLE_STATUSES = ['open', 'closed', 'drawn'] as const;
 export type RaffleStatus = (typeof RAFFLE_STATUSES)[number];

@@ -4,7 +4,7 @@ import { defineCollection } from '../collection';
 import { idSchema, instantSchema, makeNullable } from '../fields';
 import { raffleKindSchema } from './raffle';
 
-export const raffleEntrySchema = z.object({
+const raffleEntrySchema = z.object({
   id: idSchema,
   raffleId: idSchema,
   memberId: idSchema,

@@ -4,8 +4,8 @@ export const vip: Catalogue['vip'] = {
   upgrade: 'VIP üyeliğe geç',
   membership: 'VIP üyelik',
   summary: 'Özel etkinlikler, çekilişler ve rozet',
-  headline: 'Küçük masada yerin hazır',
-  introduction: 'Üyeliğindeki her şey, bir de az kişiye ayırdığımız akşamlar.',
+  headline: 'Baş köşede yerin hazır',
+  introduction: 'Üyeliğinin sunduğu her şeye ek olarak sana özel akşamlar.',
   activeTitle: 'VIP üyesin, {{name}}',
   status: {
     renewing: '{{date}} tarihinde yenilenir',

@@ -37,17 +37,18 @@ describe('drawRaffle', () => {
 
   it('draws distinct winners from several pages of entries, and records the draw', async () => {
     const server = await createRaffleServer({ ...OVERDUE, winnerCount: 3, maxEntriesPerMember: 2 });
-    await addEntrants(server, buildMembers(600), 2);
+    await addEntrants(server, buildMembers(2500));
+    await addEntrants(server, buildMembers(50), 2);
     const { winnerIds } = await server.drawRaffle();
 
     const entries = await server.readEntries();
     expect(new Set(winnerIds).size).toBe(3);
     expect(entries.filter(({ result, isLatest }) => result === 'won' && isLatest)).toHaveLength(3);
-    expect(entries.filter(({ result }) => result === 'lost')).toHaveLength(1197);
+    expect(entries.filter(({ result }) => result === 'lost')).toHaveLength(2597);
     expect(await server.readRaffle()).toMatchObject({
       status: 'drawn',
       hasStaleEntries: false,
-      draw: { drawnBy: server.admin.id, drawnAt: expect.any(Date), entryCount: 1200, winnerCount: 3 },
+      draw: { drawnBy: server.admin.id, drawnAt: expect.any(Date), entryCount: 2600, winnerCount: 3 },
     });
   });
 

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@domain/arrays';
 import { buildEntriesByResultQuery, buildStaleRafflesQuery } from '@domain/raffles/queries';
 import { raffleCollection, type Raffle } from '@domain/raffles/raffle';
 import { raffleEntryCollection, type RaffleEntry } from '@domain/raffles/raffleEntry';
@@ -7,7 +8,12 @@ import { getReference, iteratePages, readAllPages } from '@server/lib/firestore'
 import { readRaffle } from './raffleDocuments';
 import { notifyWinners } from './winners';
 
-/** Copies the raffle's text to its pending entries. After the draw, also notifies the winners and marks the rest lost. */
+const WRITE_BATCH_SIZE = 500;
+
+/**
+ * Copies the raffle's text to its pending entries.
+ * After the draw, it also notifies the winners and marks the pending entries lost.
+ */
 export async function syncEntries(dependencies: Dependencies, raffle: Raffle): Promise<void> {
   const { firestore } = dependencies;
   const { title, prize, status } = raffle;
@@ -16,9 +22,11 @@ export async function syncEntries(dependencies: Dependencies, raffle: Raffle): P
   const changes: Partial<RaffleEntry> =
     status === 'drawn' ? { title, prize, result: 'lost' } : { title, prize };
   for await (const entries of iteratePages(firestore, buildEntriesByResultQuery(raffle.id, 'pending'))) {
-    const batch = firestore.batch();
-    for (const { id } of entries) batch.update(getReference(firestore, raffleEntryCollection, id), changes);
-    await batch.commit();
+    for (const chunk of splitIntoChunks(entries, WRITE_BATCH_SIZE)) {
+      const batch = firestore.batch();
+      for (const { id } of chunk) batch.update(getReference(firestore, raffleEntryCollection, id), changes);
+      await batch.commit();
+    }
   }
 
   await firestore.runTransaction(async (transaction) => {

@@ -40,7 +40,7 @@ export function RaffleCard({ raffle, entry }: Participation): ReactNode {
       >
         {!isWelcome && <IconTile icon={raffle.vipOnly ? Crown : Gift} size={44} />}
         <Column gap="none" isFilling>
-          {entry && (
+          {entry && isWelcome && (
             <Row style={styles.badge}>
               <EntryBadge entry={entry} />
             </Row>
@@ -60,6 +60,11 @@ export function RaffleCard({ raffle, entry }: Participation): ReactNode {
               <TicketRequirement eventId={raffle.eventId} />
             )}
           </AppText>
+          {entry && !isWelcome && (
+            <AppText variant="captionStrong" color="success">
+              {t('raffles.results.pending')}
+            </AppText>
+          )}
         </Column>
       </Touchable>
       {(!isWelcome || violation === null) && (
