@@ -10,6 +10,7 @@ const TTL_COLLECTIONS = [
   'mediaContents',
   'passkeyChallenges',
   'rateLimits',
+  'scans',
 ];
 
 /** Long values that no query uses. */

@@ -28,6 +28,7 @@ const ACCESS_MATRIX = [
   { path: 'events/draft', data: { status: 'draft', vipOnly: false }, readers: ['admin'] },
   { path: 'events/cancelled', data: { status: 'cancelled', vipOnly: false }, readers: ['admin'] },
   { path: 'events/published/holders/member', readers: [] },
+  { path: 'events/published/seatHolds/member', readers: [] },
   { path: 'raffles/open', data: { vipOnly: false }, readers: ACTIVE_ACTORS },
   { path: 'raffles/vipOnly', data: { vipOnly: true }, readers: ['vip', 'admin'] },
   { path: 'jobs/open', data: { posterId: 'member', status: 'open' }, readers: ACTIVE_ACTORS },
