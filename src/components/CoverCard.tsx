@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { cardStyles } from './Card';
@@ -18,7 +18,8 @@ interface CoverCardProps {
 /** The heading of a detail screen, on cover art drawn from `seed`. */
 export function CoverCard({ seed, title, subtitle, leading }: CoverCardProps): ReactNode {
   return (
-    <CoverArt seed={seed} fade="background" style={[cardStyles.frame, styles.cover]}>
+    <View style={[cardStyles.frame, styles.card]}>
+      <CoverArt seed={seed} fade="background" style={styles.art} />
       <Row gap="md">
         {leading}
         <Column gap="xs" isFilling>
@@ -30,8 +31,12 @@ export function CoverCard({ seed, title, subtitle, leading }: CoverCardProps): R
           </AppText>
         </Column>
       </Row>
-    </CoverArt>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ cover: { padding: spacing.lg, paddingTop: 116 } });
+const styles = StyleSheet.create({
+  card: { padding: spacing.lg, paddingTop: 116, backgroundColor: colors.background },
+  // A fixed height keeps the blossoms from growing behind a long title.
+  art: { position: 'absolute', top: 0, left: 0, right: 0, height: 190 },
+});
