@@ -10,7 +10,7 @@ import { writeDocuments, type Seeder } from './seeder';
 
 const { admin, vip, suspended } = TEST_LOGINS;
 
-export const SAMPLE_REPORTS = {
+const SAMPLE_REPORTS = {
   message: buildReport({
     id: 'advertising-message',
     reporterId: vip.id,

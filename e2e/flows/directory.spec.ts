@@ -99,4 +99,5 @@ test('an admin creates a listing for a member, edits it and hides it', async ({ 
   await getField(adminPage, 'Reason (optional)').fill('The shop has closed.');
   await getButton(adminPage.getByRole('dialog'), 'Hide listing').click();
   await expect(getText(ownerPage, 'An admin hid this listing. Reason: The shop has closed.')).toBeVisible();
+  await waitForMail(TEST_LOGINS.newcomer.email, /listing is hidden/);
 });

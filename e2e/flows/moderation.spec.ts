@@ -53,6 +53,8 @@ test('a suspension from a job report ends the poster’s access and removes the 
   await getField(adminPage, 'Reason (optional)').fill('Asked applicants for money.');
   await getButton(adminPage, 'Suspend member').click();
 
-  await expect(getText(posterPage, /^“?Asked applicants for money/)).toBeVisible();
+  await expect(adminPage.getByRole('radio', { name: 'Open' })).toBeChecked();
+  await expect(getText(adminPage, job.title)).toBeHidden();
+  await expect(getText(posterPage, 'Asked applicants for money.')).toBeVisible();
   await expect(getText(reporterPage, 'This job is no longer open')).toBeVisible();
 });

@@ -214,5 +214,21 @@ it('exports her listing, and erases it with a logo that an admin uploaded', asyn
   });
   await directoryFeature.eraseMemberData?.(server.dependencies, owner);
   expect(await server.readCollection(businessCollection)).toMatchObject([{ ownerId: null }]);
+  expect(await server.readCollection(auditCollection)).toContainEqual(
+    expect.objectContaining({ targetId: businessId, targetLabel: null }),
+  );
   expect(await server.readCollection(mediaCollection)).toEqual([]);
+});
+
+it('redacts the audit entries of a deleted listing, and of no other id', async () => {
+  const { server, admin, owner, businessId, saveBusiness } = await setUpDirectory();
+  await saveBusiness(admin, { businessId, name: 'Selin’s Studio' });
+  const [entry] = await server.readCollection(auditCollection);
+  const unrelatedEntry = { ...entry, id: 'unrelated', targetId: 'event' };
+  await server.addDocuments(auditCollection, [unrelatedEntry]);
+
+  await server.callFunction(deleteBusinessContract, owner, { businessId });
+  await server.callFunction(deleteBusinessContract, owner, { businessId: 'event' });
+  expect(await server.readDocument(auditCollection, entry.id)).toMatchObject({ targetLabel: null });
+  expect(await server.readDocument(auditCollection, 'unrelated')).toEqual(unrelatedEntry);
 });

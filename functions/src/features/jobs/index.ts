@@ -1,10 +1,9 @@
 import { removeJobContract, saveJobContract, setJobStatusContract } from '@domain/jobs/contracts';
-import { buildOwnJobsQuery } from '@domain/jobs/queries';
 import { implementCallable } from '@server/lib/callable';
 import type { ServerFeature } from '@server/lib/feature';
-import { deleteAllPages, readAllPages } from '@server/lib/firestore';
 
 import { expireJobs } from './expireJobs';
+import { eraseMemberData, exportMemberData } from './memberData';
 import { removeJob } from './removeJob';
 import { saveJob } from './saveJob';
 import { setJobStatus } from './setJobStatus';
@@ -18,9 +17,6 @@ export const jobsFeature: ServerFeature = {
     implementCallable(removeJobContract, removeJob),
   ],
   scheduledJobs: [{ name: 'expireJobs', intervalMinutes: 60, run: expireJobs }],
-  async exportMemberData({ firestore }, member) {
-    const jobs = await readAllPages(firestore, buildOwnJobsQuery(member.id));
-    return { jobs: jobs.map(({ searchTokens, ...job }) => job) };
-  },
-  eraseMemberData: ({ firestore }, member) => deleteAllPages(firestore, buildOwnJobsQuery(member.id)),
+  exportMemberData,
+  eraseMemberData,
 };

@@ -160,10 +160,13 @@ it('exports and erases only her own jobs', async () => {
   const { server, poster, job } = await setUpBoard();
   const otherJob = buildJob({ posterId: 'other' });
   await server.addDocuments(jobCollection, [otherJob]);
+  const admin = await server.addMember({ role: 'admin' });
+  await server.callFunction(removeJobContract, admin, { jobId: job.id, reason: 'Selin asked us to.' });
 
   expect(await jobsFeature.exportMemberData?.(server.dependencies, poster)).toMatchObject({
     jobs: [{ id: job.id, description: job.description }],
   });
   await jobsFeature.eraseMemberData?.(server.dependencies, poster);
   expect(await server.readCollection(jobCollection)).toEqual([otherJob]);
+  expect(await server.readCollection(auditCollection)).toMatchObject([{ targetLabel: null, reason: null }]);
 });

@@ -4,6 +4,7 @@ import { reportCollection, type ContentReport } from '@domain/moderation/report'
 import { deleteMedia } from '@server/features/media';
 import type { Dependencies } from '@server/lib/dependencies';
 import { getReference, iteratePages } from '@server/lib/firestore';
+import { redactAuditEntries } from '@server/lib/redactAuditEntries';
 
 /** Deletes each evidence image before its report, so that an interrupted run leaves no orphan. */
 export async function deleteReports(
@@ -14,6 +15,7 @@ export async function deleteReports(
     await Promise.all(
       page.map(async ({ id, evidence }) => {
         await deleteMedia(dependencies, evidence.imageUrl);
+        await redactAuditEntries(dependencies.firestore, id);
         await getReference(dependencies.firestore, reportCollection, id).delete();
       }),
     );

@@ -3,9 +3,9 @@ import {
   buildMemberReportsQuery,
   buildOwnBlocksQuery,
 } from '@domain/moderation/queries';
-import { reportCollection } from '@domain/moderation/report';
 import type { ServerFeature } from '@server/lib/feature';
-import { deleteAllPages, getReference, iteratePages, readAllPages } from '@server/lib/firestore';
+import { deleteAllPages, readAllPages } from '@server/lib/firestore';
+import { updateAllPages } from '@server/lib/updateAllPages';
 
 import { deleteReports } from './deleteReports';
 
@@ -32,11 +32,8 @@ export const eraseMemberData: ServerFeature['eraseMemberData'] = async (dependen
   await deleteAllPages(firestore, buildOwnBlocksQuery(member.id));
   await deleteAllPages(firestore, buildBlocksAgainstMemberQuery(member.id));
   await deleteReports(dependencies, buildMemberReportsQuery('reportedMemberId', member.id));
-  for await (const page of iteratePages(firestore, buildMemberReportsQuery('reporterId', member.id))) {
-    const batch = firestore.batch();
-    for (const { id } of page) {
-      batch.update(getReference(firestore, reportCollection, id), { reporterId: null, details: '' });
-    }
-    await batch.commit();
-  }
+  await updateAllPages(firestore, buildMemberReportsQuery('reporterId', member.id), {
+    reporterId: null,
+    details: '',
+  });
 };

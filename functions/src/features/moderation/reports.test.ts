@@ -218,7 +218,7 @@ describe('resolveReport', () => {
 
 it('keeps the evidence of a removed message for 90 days, and an open report indefinitely', async () => {
   const { server, createReport, resolveReport, listEvidenceUrls } = await setUpContent();
-  await resolveReport(await createReport(TARGETS.message), 'remove');
+  await resolveReport(await createReport(TARGETS.message), 'remove', 'Olivia’s advert');
   const { reportId: openReportId } = await createReport(TARGETS.job);
   server.advanceClock(89 * DAY_MS);
   await server.runJob('deleteExpiredReports');
@@ -228,6 +228,7 @@ it('keeps the evidence of a removed message for 90 days, and an open report inde
   await server.runJob('deleteExpiredReports');
   expect(await listEvidenceUrls()).toEqual([]);
   expect(await server.readCollection(reportCollection)).toMatchObject([{ id: openReportId }]);
+  expect(await server.readCollection(auditCollection)).toMatchObject([{ reason: null }]);
 });
 
 describe('member data', () => {
