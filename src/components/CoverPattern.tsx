@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Defs, Path, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import { colors, gradients } from '@/constants/theme';
+import { hashSeed } from '@domain/hash';
 
-import { COVER_HEIGHT, COVER_WIDTH, createCoverGeometry, hashSeed } from './coverGeometry';
+import { COVER_HEIGHT, COVER_WIDTH, createCoverGeometry } from './coverGeometry';
 
 const BLOSSOM_FILLS = [
   { fill: colors.accent, fillOpacity: 0.6 },

@@ -11,7 +11,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
-  'onPress' | 'isDisabled' | 'role' | 'aria-checked' | 'testID'
+  'onPress' | 'isDisabled' | 'role' | 'aria-checked' | 'aria-label' | 'accessibilityHint' | 'testID'
 > {
   title: string;
   /** Follows the title, such as a VIP badge. */

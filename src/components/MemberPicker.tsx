@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useSearchQuery } from '@/hooks/useSearchQuery';
 import { useMember } from '@/lib/session/sessionStore';
 import type { Profile } from '@domain/members/member';
+import { formatMemberNumber } from '@domain/members/memberNumber';
 import { buildActiveProfilesQuery } from '@domain/members/queries';
 
 import { Avatar } from './Avatar';
@@ -61,12 +62,16 @@ export function MemberPicker({
       }
       renderItem={(profile) => {
         const isSelected = selectedIds?.includes(profile.id);
+        const memberNumber = t('common.memberNumber', { number: formatMemberNumber(profile.id) });
         return (
           <RowGroup>
             <ListRow
               role={selectedIds ? 'checkbox' : 'button'}
               aria-checked={isSelected}
+              aria-label={profile.isVip ? `${profile.firstName} ${t('common.vip')}` : profile.firstName}
+              accessibilityHint={memberNumber}
               title={profile.firstName}
+              subtitle={memberNumber}
               titleAccessory={profile.isVip && <VipBadge />}
               leading={<Avatar name={profile.firstName} photoUrl={profile.photoUrl} />}
               trailing={

@@ -1,3 +1,7 @@
+import { hashSeed } from '@domain/hash';
+
+export { hashSeed };
+
 export const COVER_WIDTH = 360;
 export const COVER_HEIGHT = 240;
 export const BLOSSOM_LAYER_COUNT = 4;
@@ -9,14 +13,6 @@ interface CoverGeometry {
   stemPath: string;
   /** One path per colour, which keeps a cover to a handful of native views. */
   blossomPaths: string[];
-}
-
-/** FNV-1a. */
-export function hashSeed(seed: string): number {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < seed.length; index += 1)
-    hash = Math.imul(hash ^ seed.charCodeAt(index), 0x01000193);
-  return hash >>> 0;
 }
 
 /** A linear congruential generator, so that an id always draws the same cover. */

@@ -9,6 +9,7 @@ import { layoutStyles, Row } from '@/components/Layout';
 import { Logo } from '@/components/Logo';
 import { Touchable } from '@/components/Touchable';
 import { sizes, spacing } from '@/constants/theme';
+import { useIsVip } from '@/hooks/useIsVip';
 import { openTab } from '@/lib/routes/navigation';
 import { useMember } from '@/lib/session/sessionStore';
 
@@ -16,6 +17,7 @@ import { useMember } from '@/lib/session/sessionStore';
 export function TopBar({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const { firstName, photoUrl } = useMember();
+  const isVip = useIsVip();
   return (
     <HeaderBar>
       <Touchable
@@ -23,7 +25,7 @@ export function TopBar({ children }: PropsWithChildren): ReactNode {
         onPress={() => openTab('Profile')}
         style={styles.identity}
       >
-        <Avatar name={firstName} photoUrl={photoUrl} size={30} />
+        <Avatar name={firstName} photoUrl={photoUrl} size={30} isVip={isVip} />
         <AppText variant="bodyStrong" numberOfLines={1} style={layoutStyles.shrink}>
           {firstName}
         </AppText>

@@ -13,6 +13,7 @@ export const common = {
   edit: 'Edit',
   formerMember: 'Former member',
   loading: 'Loading',
+  memberNumber: 'No. {{number}}',
   noMatches: 'No matches',
   openProfile: '{{name}}, open profile',
   openSettings: 'Open Settings',

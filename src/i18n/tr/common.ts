@@ -15,6 +15,7 @@ export const common: Catalogue['common'] = {
   edit: 'Düzenle',
   formerMember: 'Eski üye',
   loading: 'Yükleniyor',
+  memberNumber: 'No. {{number}}',
   noMatches: 'Sonuç yok',
   openProfile: '{{name}}, profili aç',
   openSettings: 'Ayarları aç',
