@@ -1,6 +1,7 @@
 import { PAGE_SIZE, type QueryFilter, type QuerySpec } from '../collection';
 import { MAX_EVENT_CAPACITY } from '../events/contracts';
 import { eventCollection, type ClubEvent } from '../events/event';
+import { memberCollection, type Member } from '../members/member';
 import {
   CONFIRMED_TICKET_STATUSES,
   getHolderCollection,
@@ -36,6 +37,14 @@ function createOrderQuery(...filters: QueryFilter<Order>[]): QuerySpec<Order> {
   return { collection: orderCollection, filters, limit: JOB_PAGE_SIZE };
 }
 
+function createOrderListQuery(eventId: string, filters: QueryFilter<Order>[]): QuerySpec<Order> {
+  return {
+    ...createOrderQuery(['eventId', '==', eventId], ...filters),
+    orderBy: [['createdAt', 'desc']],
+    limit: PAGE_SIZE,
+  };
+}
+
 function createTicketQuery(...filters: QueryFilter<Ticket>[]): QuerySpec<Ticket> {
   return { collection: ticketCollection, filters, limit: JOB_PAGE_SIZE };
 }
@@ -54,11 +63,19 @@ export function buildMemberOrdersQuery(memberId: string): QuerySpec<Order> {
 }
 
 export function buildEventOrdersQuery(eventId: string, filter: OrderFilter): QuerySpec<Order> {
+  return createOrderListQuery(eventId, ORDER_FILTER_CONDITIONS[filter]);
+}
+
+export function buildBuyerSearchQuery(): QuerySpec<Member> {
   return {
-    ...createOrderQuery(['eventId', '==', eventId], ...ORDER_FILTER_CONDITIONS[filter]),
-    orderBy: [['createdAt', 'desc']],
-    limit: PAGE_SIZE,
+    collection: memberCollection,
+    filters: [['searchTokens', 'array-contains', '']],
+    limit: MAX_DISJUNCTION_COUNT,
   };
+}
+
+export function buildOrdersOfBuyersQuery(eventId: string, memberIds: string[]): QuerySpec<Order> {
+  return createOrderListQuery(eventId, [['memberId', 'in', memberIds]]);
 }
 
 /** Orders that are unpaid, or paid with no refund yet. */

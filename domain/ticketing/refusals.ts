@@ -23,7 +23,7 @@ export const ticketingRefusals = {
   not_a_guest_ticket: 'failed-precondition',
   transfer_to_self: 'invalid-argument',
   transfer_limit_reached: 'failed-precondition',
-  recipient_not_active: 'failed-precondition',
+  recipient_unavailable: 'failed-precondition',
   recipient_not_vip: 'failed-precondition',
   recipient_already_attending: 'failed-precondition',
   no_ticket_holders: 'failed-precondition',

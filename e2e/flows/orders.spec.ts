@@ -47,6 +47,18 @@ test('an admin pages through the orders and refunds one', async ({ openApp }) =>
   await expect(getText(page, '42 / 50')).toBeVisible();
 });
 
+test('search finds an order beyond the first page, and a suspended buyer’s', async ({ openApp }) => {
+  const page = await openApp('admin', { path: `/admin/events/${gala.id}/orders` });
+  const searchField = page.getByLabel('Buyer’s name or email');
+  await searchField.fill(' CAGLA');
+  await expect(getButton(page, /^Çağla Paid 2 tickets/)).toBeVisible();
+  await expect(getButton(page, /^Defne/)).toBeHidden();
+  await searchField.fill(TEST_LOGINS.suspended.email);
+  await expect(getButton(page, /^Olivia Refunded/)).toBeVisible();
+  await searchField.fill(TEST_LOGINS.newcomer.firstName);
+  await expect(getText(page, 'No matching orders')).toBeVisible();
+});
+
 test('cancelling an event refunds every order and mails each buyer once', async ({ openApp, server }) => {
   const page = await openApp('admin', { path: `/admin/events/${gala.id}` });
   await getButton(page, 'Cancel event').click();

@@ -1,6 +1,8 @@
 export const ticketing = {
   orders: {
     title: 'Orders',
+    search: 'Buyer’s name or email',
+    searchTruncated: 'Too many members match to show all their orders. Type more of her name or email.',
     filters: { all: 'All', paid: 'Paid', refunds: 'Refunds', failing: 'Failed refunds' },
     states: {
       created: 'Awaiting payment',
@@ -13,6 +15,7 @@ export const ticketing = {
     ticketCount_one: '{{count}} ticket',
     ticketCount_other: '{{count}} tickets',
     empty: {
+      search: { title: 'No matching orders', message: 'Try the buyer’s first name or her email address.' },
       all: { title: 'No orders yet', message: 'An order appears here as soon as a member checks out.' },
       paid: { title: 'No paid orders', message: 'Choose All to see unpaid and refunded orders too.' },
       refunds: { title: 'No refunds', message: 'Open a paid order to refund it.' },
@@ -112,7 +115,7 @@ export const ticketing = {
     not_a_guest_ticket: 'Only a guest’s ticket can be renamed.',
     transfer_to_self: 'This ticket is already yours. Choose another member.',
     transfer_limit_reached: 'A ticket can be transferred {{maximum}} times at most.',
-    recipient_not_active: 'She isn’t an active member, so she can’t receive a ticket.',
+    recipient_unavailable: 'You can’t transfer a ticket to this member.',
     recipient_not_vip: 'This ticket can only go to a VIP member.',
     recipient_already_attending: 'She already has an RSVP for this event.',
     no_ticket_holders: 'Nobody holds a ticket for this event yet.',

@@ -3,7 +3,10 @@ import type { Catalogue } from '../en';
 export const ticketing: Catalogue['ticketing'] = {
   orders: {
     title: 'Siparişler',
-    filters: { all: 'Tümü', paid: 'Ödenenler', refunds: 'İadeler', failing: 'Başarısız iadeler' },
+    search: 'Alıcının adı ya da e-postası',
+    searchTruncated:
+      'Çok fazla üye eşleştiği için bazı siparişler görünmeyebilir. Adın ya da e-postanın devamını yaz.',
+    filters: { all: 'Tümü', paid: 'Ödenen', refunds: 'İade', failing: 'Başarısız iade' },
     states: {
       created: 'Ödeme bekleniyor',
       paid: 'Ödendi',
@@ -15,6 +18,7 @@ export const ticketing: Catalogue['ticketing'] = {
     ticketCount_one: '{{count}} bilet',
     ticketCount_other: '{{count}} bilet',
     empty: {
+      search: { title: 'Eşleşen sipariş yok', message: 'Alıcının adını ya da e-posta adresini dene.' },
       all: { title: 'Henüz sipariş yok', message: 'Bir üye ödemeye geçtiğinde siparişi burada görünür.' },
       paid: {
         title: 'Ödenmiş sipariş yok',
@@ -117,7 +121,7 @@ export const ticketing: Catalogue['ticketing'] = {
     not_a_guest_ticket: 'Yalnızca misafir biletindeki ad değiştirilebilir.',
     transfer_to_self: 'Bu bilet zaten senin. Başka bir üye seç.',
     transfer_limit_reached: 'Bir bilet en fazla {{maximum}} kez devredilebilir.',
-    recipient_not_active: 'Üyeliği aktif olmadığı için ona bilet devredemezsin.',
+    recipient_unavailable: 'Bu üyeye bilet devredemezsin.',
     recipient_not_vip: 'Bu bilet yalnızca bir VIP üyeye devredilebilir.',
     recipient_already_attending: 'Bu üye etkinlikte zaten yer ayırtmış.',
     no_ticket_holders: 'Bu etkinlik için henüz kimsenin bileti yok.',

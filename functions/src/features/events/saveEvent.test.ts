@@ -6,13 +6,15 @@ import { buildEvent } from '@dev/seed/factories';
 import { auditCollection } from '@domain/audit/auditEntry';
 import { saveEventContract } from '@domain/events/contracts';
 import { eventCollection } from '@domain/events/event';
+import { uploadMediaContract } from '@domain/media/contracts';
+import { mediaCollection } from '@domain/media/media';
 import { expectRefusal } from '@test/server/expectRefusal';
 import { createTestServer } from '@test/server/testServer';
 
 async function setUpAdmin() {
   const server = createTestServer();
   const admin = await server.addMember({ role: 'admin' });
-  return { server, saveEvent: (input) => server.callFunction(saveEventContract, admin, input) };
+  return { server, admin, saveEvent: (input) => server.callFunction(saveEventContract, admin, input) };
 }
 
 describe('saveEvent', () => {
@@ -48,6 +50,7 @@ describe('saveEvent', () => {
     [{ title: 'x'.repeat(121) }, 'invalid_input'],
     [{ startsAt: 'tomorrow' }, 'invalid_input'],
     [{ coverUrl: 'https://example.com/cover.png' }, 'invalid_input'],
+    [{ coverUrl: 'media://missing' }, 'image_not_found'],
     [{ timeZone: 'Europe/Atlantis' }, 'invalid_time_zone'],
     [{ endsAt: new Date() }, 'end_before_start'],
     [{ startsAt: new Date('2020-01-01'), endsAt: new Date('2020-01-02') }, 'event_in_past'],
@@ -68,6 +71,19 @@ describe('saveEvent', () => {
     const event = await server.addEvent({ priceMinor: 850, confirmedSeatCount: 3, heldSeatCount: 2 });
     await expectRefusal(saveEvent({ ...event, eventId: event.id, ...overrides }), reason);
     expect(await server.readDocument(eventCollection, event.id)).toEqual(event);
+  });
+
+  it('keeps its uploaded cover from expiring', async () => {
+    const { server, admin, saveEvent } = await setUpAdmin();
+    const base64 = Buffer.concat([Buffer.from('ffd8ffe0', 'hex')], 64).toString('base64');
+    const { url } = await server.callFunction(uploadMediaContract, admin, {
+      requestId: randomUUID(),
+      path: 'covers',
+      base64,
+    });
+    const event = await server.addEvent();
+    await saveEvent({ ...event, eventId: event.id, coverUrl: url });
+    expect(await server.readCollection(mediaCollection)).toMatchObject([{ expiresAt: null }]);
   });
 
   it('keeps seat counts and marks only what changed', async () => {

@@ -49,6 +49,7 @@ async function notifyRecipients(
     category: 'events',
     destination,
     composeText: (locale) => text[locale],
+    mentionedMemberId: content.type === 'ticket_received' ? content.senderId : null,
   });
 }
 

@@ -1,4 +1,4 @@
-import { filterLimit } from 'async';
+import { mapLimit } from 'async';
 import * as logger from 'firebase-functions/logger';
 
 import { orderCollection, type Order } from '@domain/ticketing/order';
@@ -59,10 +59,10 @@ async function requestRefund({ paymentProcessor }: Dependencies, order: Order): 
 /** Sends the refunds that are due among `orderIds`. A processor failure does not reject: `retryRefunds` repeats it. */
 export async function sendRefunds(dependencies: Dependencies, orderIds: string[]): Promise<void> {
   const leasedOrders = await updateOrders(dependencies, orderIds, createLease);
-  const refundedOrders = await filterLimit(leasedOrders, REFUND_CONCURRENCY, async (order: Order) =>
-    requestRefund(dependencies, order),
-  );
-  const refundedIds = new Set(refundedOrders.map(({ id }) => id));
+  const refundedIds = new Set<string>();
+  await mapLimit(leasedOrders, REFUND_CONCURRENCY, async (order: Order) => {
+    if (await requestRefund(dependencies, order)) refundedIds.add(order.id);
+  });
   await updateOrders(
     dependencies,
     leasedOrders.map(({ id }) => id),

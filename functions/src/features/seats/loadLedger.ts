@@ -10,7 +10,7 @@ import {
   buildWaitlistEntriesOfMembersQuery,
   MAX_DISJUNCTION_COUNT,
 } from '@domain/ticketing/queries';
-import { CONFIRMED_TICKET_STATUSES, getHolderCollection, ticketCollection } from '@domain/tickets/ticket';
+import { CONFIRMED_TICKET_STATUSES, getHolderCollection } from '@domain/tickets/ticket';
 import type { Dependencies } from '@server/lib/dependencies';
 import { createQuery, parseSnapshot, readDocumentsById } from '@server/lib/firestore';
 

@@ -4,6 +4,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { buildMember } from '@dev/seed/factories';
 import { createRsvpContract } from '@domain/ticketing/contracts';
 import { ticketCollection } from '@domain/tickets/ticket';
+import { SERVER_FEATURES } from '@server/serverFeatures';
 import { createTestServer } from '@test/server/testServer';
 import { collectOutcomes, expectConsistentSeats, setUpEvent } from '@test/server/ticketing';
 
@@ -66,6 +67,19 @@ describe('independent queues', () => {
     expect((await fixture.readCollection(ticketCollection)).length).toBeGreaterThan(CAPACITY);
   });
 });
+
+it.each(['createRsvp', 'createOrder', 'joinWaitlist'])(
+  'deploys %s on few, highly concurrent instances',
+  (name) => {
+    const callables = SERVER_FEATURES.flatMap((feature) => feature.callables ?? []);
+    expect(callables.find(({ contract }) => contract.name === name)?.options).toEqual({
+      concurrency: 1000,
+      cpu: 1,
+      memory: '1GiB',
+      maxInstances: 3,
+    });
+  },
+);
 
 describe('one queue', () => {
   it('decides a batch in arrival order in one transaction, and a refusal fails only its request', async () => {

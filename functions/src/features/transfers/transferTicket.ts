@@ -1,3 +1,4 @@
+import { blockCollection, getBlockId } from '@domain/moderation/block';
 import type { transferTicketContract } from '@domain/ticketing/contracts';
 import { MAX_TRANSFER_COUNT, ticketCollection, type Ticket } from '@domain/tickets/ticket';
 import type { Handler } from '@server/lib/callable';
@@ -14,11 +15,14 @@ import {
 } from '../seats';
 import { assertTicketEditable } from './assertTicketEditable';
 
+/** One refusal for an inactive recipient and for one who has blocked the sender, so that it reveals neither. */
+function createRecipientRefusal(recipientId: string): Error {
+  return createRefusal('recipient_unavailable', `recipientId ${recipientId} cannot receive this ticket.`);
+}
+
 function reassignTicket(ledger: SeatLedger, ticket: Ticket, recipientId: string): void {
   const recipient = ledger.members.get(recipientId);
-  if (recipient?.status !== 'active') {
-    throw createRefusal('recipient_not_active', `recipientId ${recipientId} is not an active member.`);
-  }
+  if (recipient?.status !== 'active') throw createRecipientRefusal(recipientId);
   if (!isMemberEligible(ledger, recipientId)) {
     throw createRefusal('recipient_not_vip', `recipientId ${recipientId} is not a VIP member.`);
   }
@@ -47,14 +51,13 @@ function reassignTicket(ledger: SeatLedger, ticket: Ticket, recipientId: string)
     issuedAt: ledger.now,
   });
   ledger.removeFromWaitlist(recipientId);
-  ledger.addNotice({ type: 'ticket_received' }, [recipientId]);
 }
 
 export const transferTicket: Handler<typeof transferTicketContract> = async (
   context,
   { ticketId, recipientId },
 ) => {
-  const senderId = context.caller.id;
+  const { id: senderId, firstName: senderName } = context.caller;
   if (recipientId === senderId) throw createRefusal('transfer_to_self', 'recipientId is the caller.');
   const isTransferred = (ticket?: Ticket): boolean =>
     ticket?.transferredBy === senderId && ticket.memberId === recipientId;
@@ -62,6 +65,11 @@ export const transferTicket: Handler<typeof transferTicketContract> = async (
   const storedTicket = (await getReference(context.firestore, ticketCollection, ticketId).get()).data();
   if (isTransferred(storedTicket)) return {};
   assertTicketEditable(storedTicket, senderId);
+  if (
+    (await getReference(context.firestore, blockCollection, getBlockId(recipientId, senderId)).get()).exists
+  ) {
+    throw createRecipientRefusal(recipientId);
+  }
 
   const scope = { ticketIds: [ticketId], memberIds: [recipientId] };
   await changeSeats(context, storedTicket.eventId, scope, (ledger) => {
@@ -70,6 +78,7 @@ export const transferTicket: Handler<typeof transferTicketContract> = async (
     assertTicketEditable(ticket, senderId);
     throwIfRefused(findEventRefusal(ledger));
     reassignTicket(ledger, ticket, recipientId);
+    ledger.addNotice({ type: 'ticket_received', senderId, senderName }, [recipientId]);
   });
   return {};
 };

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { blockMemberContract } from '@domain/moderation/contracts';
 import { renameGuestContract } from '@domain/ticketing/contracts';
 import { MAX_TRANSFER_COUNT, ticketCollection } from '@domain/tickets/ticket';
 import { DAY_MS } from '@domain/time/durations';
@@ -29,7 +30,7 @@ describe('transferTicket', () => {
     expect(Number(tickets[0]!.issuedAt)).toBeGreaterThan(Number(ticket.issuedAt));
     expect(entries).toEqual([]);
     expect(await fixture.readInbox(banu)).toMatchObject([
-      { title: expect.stringContaining('received a ticket') },
+      { body: expect.stringContaining('Ada has transferred') },
     ]);
   });
 
@@ -61,11 +62,15 @@ describe('transferTicket', () => {
     await expectRefusal(transferTicket(banu, ticket.id, ceren), 'ticket_not_held');
     await expectRefusal(transferTicket(ada, 'missing', banu), 'ticket_not_held');
     await expectRefusal(transferTicket(ada, ticket.id, ada), 'transfer_to_self');
-    await expectRefusal(transferTicket(ada, ticket.id, { id: 'missing' }), 'recipient_not_active');
+    await expectRefusal(transferTicket(ada, ticket.id, { id: 'missing' }), 'recipient_unavailable');
   });
 
   it.each([
-    ['recipient_not_active', (fixture) => fixture.updateMember(fixture.banu, { status: 'suspended' })],
+    ['recipient_unavailable', (fixture) => fixture.updateMember(fixture.banu, { status: 'suspended' })],
+    [
+      'recipient_unavailable',
+      (fixture) => fixture.callFunction(blockMemberContract, fixture.banu, { memberId: 'ada' }),
+    ],
     ['recipient_not_vip', (fixture) => fixture.editEvent({ vipOnly: true })],
     ['recipient_already_attending', (fixture) => fixture.createRsvp(fixture.banu)],
     ['ticket_not_valid', (fixture) => fixture.cancelRsvp(fixture.ada)],

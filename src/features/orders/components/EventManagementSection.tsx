@@ -19,6 +19,7 @@ export function EventManagementSection({ event }: { event: ClubEvent }): ReactNo
   if (status === 'draft') return null;
   return (
     <>
+      {status === 'cancelled' && !isFreeEvent(event) && <RefundProgress eventId={eventId} />}
       <RowGroup>
         {!isFreeEvent(event) && <OrdersRow eventId={eventId} />}
         <ListRow
@@ -28,7 +29,6 @@ export function EventManagementSection({ event }: { event: ClubEvent }): ReactNo
         />
         {status === 'published' && !hasEventEnded(event, now) && <CancelEventRow event={event} />}
       </RowGroup>
-      {status === 'cancelled' && !isFreeEvent(event) && <RefundProgress eventId={eventId} />}
     </>
   );
 }

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/ChipGroup';
 import { EmptyState } from '@/components/EmptyState';
+import { SearchField } from '@/components/form/SearchField';
+import { Notice } from '@/components/Notice';
 import { QueryList } from '@/components/QueryList';
 import { StackScreen } from '@/components/Screen';
 import { EventLoader } from '@/features/events';
@@ -14,35 +16,51 @@ import { buildEventOrdersQuery, ORDER_FILTERS } from '@domain/ticketing/queries'
 
 import { OrderCard } from '../components/OrderCard';
 import { OrderSheet } from '../components/OrderSheet';
+import { useOrderSearch } from '../core/useOrderSearch';
 
 export function EventOrdersScreen({ params }: ScreenProps<'EventOrders'>): ReactNode {
   const { t } = useTranslation();
   const { eventId } = params;
   const [filter, setFilter] = useState(ORDER_FILTERS.find((value) => value === params.filter) ?? 'all');
+  const [searchText, setSearchText] = useState('');
   const [selectedOrder, setSelectedOrder] = useState<Order | null>(null);
-  const result = useCachedQuery(buildEventOrdersQuery(eventId, filter), `eventOrders/${eventId}/${filter}`);
+  const filterResult = useCachedQuery(
+    buildEventOrdersQuery(eventId, filter),
+    `eventOrders/${eventId}/${filter}`,
+  );
+  const searchResult = useOrderSearch(eventId, searchText);
+  const filterOptions = ORDER_FILTERS.map((value) => ({
+    value,
+    label: t(`ticketing.orders.filters.${value}`),
+  }));
+  const emptyKey = searchResult ? 'search' : filter;
   return (
     <EventLoader eventId={eventId}>
       {(event) => (
         <StackScreen title={t('ticketing.orders.title')} subtitle={event.title}>
           <QueryList
-            result={result}
+            result={searchResult ?? filterResult}
             renderItem={(order) => <OrderCard order={order} onPress={() => setSelectedOrder(order)} />}
             header={
-              <ChipGroup
-                options={ORDER_FILTERS.map((value) => ({
-                  value,
-                  label: t(`ticketing.orders.filters.${value}`),
-                }))}
-                value={filter}
-                onChange={setFilter}
-              />
+              <>
+                <SearchField
+                  label={t('ticketing.orders.search')}
+                  value={searchText}
+                  onChange={setSearchText}
+                />
+                {searchResult === null && (
+                  <ChipGroup options={filterOptions} value={filter} onChange={setFilter} />
+                )}
+                {searchResult?.isTruncated && (
+                  <Notice tone="accent" message={t('ticketing.orders.searchTruncated')} />
+                )}
+              </>
             }
             emptyState={
               <EmptyState
                 icon={ReceiptText}
-                title={t(`ticketing.orders.empty.${filter}.title`)}
-                message={t(`ticketing.orders.empty.${filter}.message`)}
+                title={t(`ticketing.orders.empty.${emptyKey}.title`)}
+                message={t(`ticketing.orders.empty.${emptyKey}.message`)}
               />
             }
           />
