@@ -19,7 +19,7 @@ const eventIdInputSchema = z.object({ eventId: idSchema });
 const orderIdInputSchema = z.object({ orderId: idSchema });
 
 /** Empty for an unnamed guest. */
-export const guestNameSchema = createLineSchema(MAX_NAME_LENGTH, 0);
+const guestNameSchema = createLineSchema(MAX_NAME_LENGTH, 0);
 
 /** Also accepts her waitlist offer. */
 export const createRsvpContract = defineCallable({

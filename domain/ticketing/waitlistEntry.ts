@@ -10,7 +10,7 @@ export const WAITLIST_OFFER_DURATION_MS = 12 * HOUR_MS;
 export const MAX_WAITLIST_LENGTH = 2000;
 
 /** Deleted when the member leaves, takes a seat or lets her offer expire. */
-export const waitlistEntrySchema = z.object({
+const waitlistEntrySchema = z.object({
   id: idSchema,
   memberId: idSchema,
   eventId: idSchema,
