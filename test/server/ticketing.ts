@@ -4,6 +4,7 @@ import { expect, vi } from 'vitest';
 
 import { completeFakePaymentContract, fakeRefundCollection } from '@dev/functions/payments';
 import { buildMember } from '@dev/seed/factories';
+import { writeMembers } from '@dev/seed/seeder';
 import type { CallableRequest } from '@domain/callable';
 import { saveEventContract } from '@domain/events/contracts';
 import { eventCollection, type ClubEvent } from '@domain/events/event';
@@ -35,7 +36,7 @@ export async function setUpEvent(eventOverrides: Partial<ClubEvent> = {}) {
   const ada = buildMember({ id: 'ada', firstName: 'Ada' });
   const banu = buildMember({ id: 'banu', firstName: 'Banu' });
   const ceren = buildMember({ id: 'ceren', firstName: 'Ceren' });
-  await server.addDocuments(memberCollection, [admin, ada, banu, ceren]);
+  await writeMembers(server.firestore, [admin, ada, banu, ceren]);
   const event = await server.addEvent(eventOverrides);
   const eventId = event.id;
   const processor = server.dependencies.paymentProcessor!;
