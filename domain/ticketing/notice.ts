@@ -12,10 +12,10 @@ const noticeContentSchema = z.discriminatedUnion('type', [
       'venue_changed',
       'time_and_venue_changed',
       'event_cancelled',
+      'ticket_received',
       'ticket_revoked',
     ]),
   }),
-  z.object({ type: z.literal('ticket_received'), senderId: idSchema, senderName: z.string() }),
   z.object({ type: z.literal('admin_message'), message: z.string() }),
   z.object({ type: z.literal('waitlist_offer'), offerExpiresAt: instantSchema }),
   z.object({

@@ -23,8 +23,7 @@ const ENGLISH_TEXT = {
   freeEventCancelled: 'We’re sorry, this event won’t take place.',
   paidEventCancelled:
     'We’re sorry, this event won’t take place. Every payment is refunded in full to the buyer.',
-  formatTransfer: (senderName: string) =>
-    `${senderName} has transferred a ticket to you. It’s in your Wallet.`,
+  ticketReceived: 'A member has transferred her ticket to you. It’s in your Wallet.',
   ticketRevoked: 'The ticket that was transferred to you has been refunded to its buyer.',
   formatZone: (city: string) => `${city} time`,
   formatSchedule: (start: string, end: string) => `Starts: ${start}\nEnds: ${end}`,
@@ -55,7 +54,7 @@ const NOTICE_TEXT: Localized<typeof ENGLISH_TEXT> = {
     freeEventCancelled: 'Üzgünüz, bu etkinlik yapılmayacak.',
     paidEventCancelled:
       'Üzgünüz, bu etkinlik yapılmayacak. Ödenen ücretin tamamı bileti satın alan kişiye iade edilir.',
-    formatTransfer: (senderName) => `${senderName} sana bir bilet devretti. Biletin cüzdanında.`,
+    ticketReceived: 'Bir üye biletini sana devretti. Biletin cüzdanında.',
     ticketRevoked: 'Sana devredilen biletin ücreti, satın alan kişiye iade edildi.',
     formatZone: (city) => `${city} saati`,
     formatSchedule: (start, end) => `Başlangıç: ${start}\nBitiş: ${end}`,
@@ -92,7 +91,7 @@ function composeBody(content: NoticeContent, event: ClubEvent, locale: Locale): 
     case 'waitlist_offer':
       return text.formatOffer(formatVenueTime(content.offerExpiresAt, event.timeZone, locale));
     case 'ticket_received':
-      return text.formatTransfer(content.senderName);
+      return text.ticketReceived;
     case 'ticket_revoked':
       return text.ticketRevoked;
     case 'order_refunded':

@@ -49,7 +49,6 @@ async function notifyRecipients(
     category: 'events',
     destination,
     composeText: (locale) => text[locale],
-    mentionedMemberId: content.type === 'ticket_received' ? content.senderId : null,
   });
 }
 

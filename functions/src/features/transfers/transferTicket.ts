@@ -57,7 +57,7 @@ export const transferTicket: Handler<typeof transferTicketContract> = async (
   context,
   { ticketId, recipientId },
 ) => {
-  const { id: senderId, firstName: senderName } = context.caller;
+  const senderId = context.caller.id;
   if (recipientId === senderId) throw createRefusal('transfer_to_self', 'recipientId is the caller.');
   const isTransferred = (ticket?: Ticket): boolean =>
     ticket?.transferredBy === senderId && ticket.memberId === recipientId;
@@ -78,7 +78,7 @@ export const transferTicket: Handler<typeof transferTicketContract> = async (
     assertTicketEditable(ticket, senderId);
     throwIfRefused(findEventRefusal(ledger));
     reassignTicket(ledger, ticket, recipientId);
-    ledger.addNotice({ type: 'ticket_received', senderId, senderName }, [recipientId]);
+    ledger.addNotice({ type: 'ticket_received' }, [recipientId]);
   });
   return {};
 };

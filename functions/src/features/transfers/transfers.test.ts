@@ -30,7 +30,7 @@ describe('transferTicket', () => {
     expect(Number(tickets[0]!.issuedAt)).toBeGreaterThan(Number(ticket.issuedAt));
     expect(entries).toEqual([]);
     expect(await fixture.readInbox(banu)).toMatchObject([
-      { body: expect.stringContaining('Ada has transferred') },
+      { title: expect.stringContaining('received a ticket') },
     ]);
   });
 

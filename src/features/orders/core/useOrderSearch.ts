@@ -1,12 +1,9 @@
 import { useCachedQuery, type QueryResult } from '@/hooks/useCachedQuery';
-import { useSearchQuery } from '@/hooks/useSearchQuery';
 import { splitSearchWords } from '@domain/search';
 import type { Order } from '@domain/ticketing/order';
-import {
-  buildBuyerSearchQuery,
-  buildOrdersOfBuyersQuery,
-  MAX_DISJUNCTION_COUNT,
-} from '@domain/ticketing/queries';
+import { buildOrdersOfBuyersQuery, MAX_DISJUNCTION_COUNT } from '@domain/ticketing/queries';
+
+import { useBuyerSearch } from './useBuyerSearch';
 
 interface OrderSearch extends QueryResult<Order> {
   /** More members match than one query can cover, so orders may be missing. */
@@ -16,7 +13,7 @@ interface OrderSearch extends QueryResult<Order> {
 /** Orders hold no name or email, so this finds the members first. Returns `null` for blank `searchText`. */
 export function useOrderSearch(eventId: string, searchText: string): OrderSearch | null {
   const isSearching = splitSearchWords(searchText).length > 0;
-  const members = useSearchQuery(buildBuyerSearchQuery(), searchText, null);
+  const members = useBuyerSearch(searchText);
   const memberIds = members.items.slice(0, MAX_DISJUNCTION_COUNT).map(({ id }) => id);
   const orders = useCachedQuery(
     buildOrdersOfBuyersQuery(eventId, memberIds),
