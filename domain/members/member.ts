@@ -30,6 +30,8 @@ export const memberSchema = z.object({
   locale: localeSchema,
   biometricLock: z.boolean().default(false),
   hasPassword: z.boolean().default(false),
+  /** The last password change, in whole seconds like an ID token's sign-in time. Older sessions are revoked. */
+  sessionsValidSince: makeNullable(instantSchema),
   notificationSettings: notificationSettingsSchema.prefault({}),
   termsVersion: countSchema,
   searchTokens: searchTokensSchema,
