@@ -21,6 +21,8 @@ export const businessSchema = z.object({
   contactEmail: makeNullable(z.string()),
   status: z.enum(BUSINESS_STATUSES),
   statusReason: makeNullable(z.string()),
+  /** Set while its owner's suspension hides it: the status that her reinstatement restores. */
+  withheldStatus: makeNullable(z.enum(['pending', 'listed'])),
   /** Increases with every change, so that an approval applies only to the content that the admin read. */
   revision: countSchema,
   updatedAt: instantSchema,

@@ -6,4 +6,5 @@ export const directoryRefusals = {
   business_not_found: 'not-found',
   business_exists: 'already-exists',
   business_changed: 'failed-precondition',
+  business_owner_inactive: 'failed-precondition',
 } as const satisfies RefusalCodes;

@@ -23,6 +23,8 @@ export const jobSchema = z.object({
   applyContact: z.string(),
   status: z.enum(['open', 'closed', 'removed']),
   statusReason: makeNullable(z.string()),
+  /** Closed by its poster's suspension. It reopens at her reinstatement. */
+  isWithheld: z.boolean().default(false),
   postedAt: instantSchema,
   /** Not a TTL field: the poster keeps an expired job and can reopen it. */
   expiresAt: instantSchema,

@@ -1,6 +1,8 @@
 import { PAGE_SIZE, type QueryFilter, type QuerySpec } from '../collection';
 import { jobCollection, type Job } from './job';
 
+const BATCH_SIZE = 100;
+
 /** Newest first, because every job has the same lifetime. */
 export function buildOpenJobsQuery(isRemoteOnly: boolean, now: Date): QuerySpec<Job> {
   const filters: QueryFilter<Job>[] = [['status', '==', 'open']];
@@ -22,6 +24,28 @@ export function buildOwnJobsQuery(posterId: string): QuerySpec<Job> {
   };
 }
 
+export function buildPosterOpenJobsQuery(posterId: string): QuerySpec<Job> {
+  return {
+    collection: jobCollection,
+    filters: [
+      ['posterId', '==', posterId],
+      ['status', '==', 'open'],
+    ],
+    limit: BATCH_SIZE,
+  };
+}
+
+export function buildWithheldJobsQuery(posterId: string): QuerySpec<Job> {
+  return {
+    collection: jobCollection,
+    filters: [
+      ['posterId', '==', posterId],
+      ['isWithheld', '==', true],
+    ],
+    limit: BATCH_SIZE,
+  };
+}
+
 export function buildExpiredJobsQuery(now: Date): QuerySpec<Job> {
   return {
     collection: jobCollection,
@@ -30,6 +54,6 @@ export function buildExpiredJobsQuery(now: Date): QuerySpec<Job> {
       ['expiresAt', '<=', now],
     ],
     orderBy: [['expiresAt', 'desc']],
-    limit: 100,
+    limit: BATCH_SIZE,
   };
 }

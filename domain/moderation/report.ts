@@ -29,13 +29,14 @@ export const reportSchema = z.object({
   targetType: reportTargetTypeSchema,
   targetId: idSchema,
   conversationId: makeNullable(idSchema),
-  /** The author of the content; `null` for a business without an owner. */
+  /** The author of the content; `null` for a business without an owner, and once she has deleted her account. */
   reportedMemberId: makeNullable(idSchema),
   reason: z.enum(REPORT_REASONS),
   details: z.string(),
-  evidence: evidenceSchema,
+  /** `null` once the reported member has deleted her account. */
+  evidence: evidenceSchema.nullable(),
   status: z.enum(REPORT_STATUSES),
-  resolution: makeNullable(resolutionSchema),
+  resolution: makeNullable(z.enum([...resolutionSchema.options, 'account_deleted'])),
   resolvedBy: makeNullable(idSchema),
   resolvedAt: makeNullable(instantSchema),
   createdAt: instantSchema,

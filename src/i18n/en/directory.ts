@@ -22,6 +22,8 @@ export const directory = {
     notices: {
       pending: 'Members will see this listing once an admin approves it.',
       hidden: 'An admin hid this listing.',
+      withheld:
+        'This listing is hidden while its owner is suspended. It returns when she’s reinstated, unless you hide it.',
     },
   },
   notFound: { title: 'Business not found', message: 'This listing isn’t in the directory right now.' },
@@ -72,6 +74,7 @@ export const directory = {
   refusals: {
     invalid_website: 'Enter a web address like example.com.',
     invalid_contact_email: 'Enter one email address, like name@example.com.',
+    business_owner_inactive: 'Its owner isn’t an active member, so this business can’t be listed.',
     business_not_found: 'This listing no longer exists.',
     business_exists: 'A member can have one listing. Edit the existing one instead.',
     business_changed: 'This listing has just changed. Read it again before you approve it.',

@@ -29,6 +29,7 @@ export const jobs = {
       closed: 'This post is closed, so members don’t see it.',
       expired: 'This post has expired, so members don’t see it.',
       removed: 'An admin removed this post.',
+      withheld: 'Members don’t see this post while the member who posted it is suspended.',
     },
   },
   notFound: { title: 'This job is no longer open', message: 'It was filled, closed or has expired.' },

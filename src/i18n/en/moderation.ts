@@ -47,9 +47,12 @@ export const moderation = {
     details: 'Details (optional)',
     messageHint: 'Admins get a copy of this message only, never the conversation.',
     blockHint: 'Reporting also blocks her. You can unblock her from your profile.',
+    blockListFull:
+      'You’ve blocked {{maximum}} members, which is the limit. You’ll still see her messages until you unblock someone and block her.',
     send: 'Send report',
     sent: 'Thank you. An admin will review your report.',
     sentAndBlocked: 'Report sent. She is now blocked.',
+    sentWithoutBlock: 'Report sent, but she isn’t blocked: your block list is full.',
   },
   queue: {
     title: 'Reports',
@@ -64,6 +67,7 @@ export const moderation = {
     title: 'Report',
     evidence: 'Reported content',
     evidenceHint: 'This copy was made when the report was filed.',
+    evidenceErased: 'The content was erased when the member deleted her account.',
     image: 'Photo',
     openImage: 'Open the reported photo',
     details: 'Reporter’s note',
@@ -73,12 +77,16 @@ export const moderation = {
     resolver: 'Resolved it on {{date}}',
     suspended: 'Suspended',
     resolved: 'Report resolved',
-    outcomes: { remove: 'Removed', suspend: 'Member suspended', dismiss: 'Dismissed' },
+    outcomes: {
+      remove: 'Removed',
+      suspend: 'Member suspended',
+      dismiss: 'Dismissed',
+      account_deleted: 'Account deleted',
+    },
   },
   notFound: {
     title: 'Report not found',
-    message:
-      'A report is deleted {{days}} days after it’s resolved, or when the reported member deletes her account.',
+    message: 'A report is deleted {{days}} days after it’s resolved.',
   },
   reason: { label: 'Reason (optional)', hint: 'She will see this.' },
   remove: {
@@ -102,9 +110,10 @@ export const moderation = {
     action: 'Suspend',
     confirm: 'Suspend member',
     title: 'Suspend this member?',
-    message: 'She loses access at once. You can reinstate her from Members.',
+    message:
+      'She loses access at once, and her jobs and business are hidden. You can reinstate her from Members.',
     messageWithContent:
-      'She loses access at once, and the reported content is removed. You can reinstate her from Members.',
+      'She loses access at once, the reported content is removed, and her other listings are hidden. You can reinstate her from Members.',
   },
   dismiss: {
     action: 'Dismiss',
@@ -115,9 +124,10 @@ export const moderation = {
   refusals: {
     self_block: 'You can’t block yourself.',
     self_report: 'You can’t report yourself or your own posts.',
+    self_resolution: 'This report is about you, so another admin has to resolve it.',
     block_limit_reached: 'You can block up to {{maximum}} members. Unblock someone first.',
     report_target_not_found: 'This is no longer available, so it can’t be reported.',
     report_not_found: 'This report no longer exists.',
-    report_already_resolved: 'Another admin has already resolved this report.',
+    report_already_resolved: 'This report has already been resolved.',
   },
 };

@@ -24,6 +24,8 @@ export const directory: Catalogue['directory'] = {
     notices: {
       pending: 'Bu işletme, yönetici onayından sonra üyelere görünecek.',
       hidden: 'Bu işletmeyi bir yönetici gizledi.',
+      withheld:
+        'Sahibinin üyeliği askıda olduğu için bu işletme görünmüyor. Gizlemezsen üyelik açılınca geri gelir.',
     },
   },
   notFound: { title: 'İşletme bulunamadı', message: 'Bu işletme şu anda rehberde değil.' },
@@ -74,6 +76,7 @@ export const directory: Catalogue['directory'] = {
   refusals: {
     invalid_website: 'ornek.com gibi bir web adresi yaz.',
     invalid_contact_email: 'ad@ornek.com gibi tek bir e-posta adresi yaz.',
+    business_owner_inactive: 'Sahibi aktif üye olmadığı için bu işletme yayımlanamaz.',
     business_not_found: 'Bu işletme kaydı artık mevcut değil.',
     business_exists: 'Her üyenin tek bir işletme kaydı olabilir. Mevcut kaydı düzenle.',
     business_changed: 'Bu kayıt az önce değişti. Onaylamadan önce yeniden oku.',

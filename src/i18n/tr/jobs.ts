@@ -31,6 +31,7 @@ export const jobs: Catalogue['jobs'] = {
       closed: 'Bu ilan kapatıldığı için üyelere görünmüyor.',
       expired: 'Bu ilanın süresi dolduğu için üyelere görünmüyor.',
       removed: 'Bu ilanı bir yönetici kaldırdı.',
+      withheld: 'İlanı verenin üyeliği askıda olduğu sürece bu ilan üyelere görünmez.',
     },
   },
   notFound: { title: 'Bu ilan artık yayında değil', message: 'İlan kapatılmış ya da süresi dolmuş.' },

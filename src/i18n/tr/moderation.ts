@@ -49,9 +49,12 @@ export const moderation: Catalogue['moderation'] = {
     details: 'Ayrıntılar (isteğe bağlı)',
     messageHint: 'Yöneticiler sohbeti değil, yalnızca bu mesajın kopyasını görür.',
     blockHint: 'Şikâyet ettiğin üye aynı zamanda engellenir. Engeli Profil sekmesinden kaldırabilirsin.',
+    blockListFull:
+      '{{maximum}} kişilik engelleme sınırına ulaştın. Başka birinin engelini kaldırıp bu üyeyi engelleyene kadar mesajlarını görmeye devam edersin.',
     send: 'Şikâyeti gönder',
     sent: 'Teşekkürler. Şikâyetini bir yönetici inceleyecek.',
     sentAndBlocked: 'Şikâyetin gönderildi, üye engellendi.',
+    sentWithoutBlock: 'Şikâyetin gönderildi ama engel listen dolu olduğu için üye engellenmedi.',
   },
   queue: {
     title: 'Şikâyetler',
@@ -69,6 +72,7 @@ export const moderation: Catalogue['moderation'] = {
     title: 'Şikâyet',
     evidence: 'Şikâyet edilen içerik',
     evidenceHint: 'Bu kopya şikâyet anında alındı.',
+    evidenceErased: 'Üye hesabını sildiği için içerik de silindi.',
     image: 'Fotoğraf',
     openImage: 'Şikâyet edilen fotoğrafı aç',
     details: 'Şikâyet edenin notu',
@@ -78,12 +82,16 @@ export const moderation: Catalogue['moderation'] = {
     resolver: '{{date}} tarihinde sonuçlandırdı',
     suspended: 'Askıda',
     resolved: 'Şikâyet sonuçlandırıldı',
-    outcomes: { remove: 'Kaldırıldı', suspend: 'Üyelik askıya alındı', dismiss: 'Reddedildi' },
+    outcomes: {
+      remove: 'Kaldırıldı',
+      suspend: 'Üyelik askıya alındı',
+      dismiss: 'Reddedildi',
+      account_deleted: 'Hesap silindi',
+    },
   },
   notFound: {
     title: 'Şikâyet bulunamadı',
-    message:
-      'Şikâyetler sonuçlandıktan {{days}} gün sonra ya da şikâyet edilen üye hesabını silince kaldırılır.',
+    message: 'Şikâyetler sonuçlandıktan {{days}} gün sonra silinir.',
   },
   reason: { label: 'Gerekçe (isteğe bağlı)', hint: 'Üye bu açıklamayı görecek.' },
   remove: {
@@ -107,9 +115,10 @@ export const moderation: Catalogue['moderation'] = {
     action: 'Askıya al',
     confirm: 'Üyeliği askıya al',
     title: 'Üyelik askıya alınsın mı?',
-    message: 'Üyenin erişimi hemen kapanır. Üyeler ekranından yeniden açabilirsin.',
+    message:
+      'Üyenin erişimi hemen kapanır, ilanları ve işletmesi gizlenir. Üyeliği Üyeler ekranından yeniden açabilirsin.',
     messageWithContent:
-      'Üyenin erişimi hemen kapanır ve şikâyet edilen içerik kaldırılır. Üyeliği Üyeler ekranından yeniden açabilirsin.',
+      'Üyenin erişimi hemen kapanır, şikâyet edilen içerik kaldırılır, diğer ilanları gizlenir. Üyeliği Üyeler ekranından yeniden açabilirsin.',
   },
   dismiss: {
     action: 'Reddet',
@@ -120,9 +129,10 @@ export const moderation: Catalogue['moderation'] = {
   refusals: {
     self_block: 'Kendini engelleyemezsin.',
     self_report: 'Kendini ya da kendi paylaşımlarını şikâyet edemezsin.',
+    self_resolution: 'Bu şikâyet seninle ilgili olduğu için başka bir yöneticinin sonuçlandırması gerekiyor.',
     block_limit_reached: 'En fazla {{maximum}} üyeyi engelleyebilirsin. Önce birinin engelini kaldır.',
     report_target_not_found: 'Bu içerik artık yayında olmadığı için şikâyet edilemiyor.',
     report_not_found: 'Bu şikâyet artık mevcut değil.',
-    report_already_resolved: 'Bu şikâyeti başka bir yönetici sonuçlandırmış.',
+    report_already_resolved: 'Bu şikâyet zaten sonuçlandırılmış.',
   },
 };

@@ -8,7 +8,7 @@ import type { CallerContext } from '@server/lib/callable';
 import { getReference } from '@server/lib/firestore';
 import { createRefusal } from '@server/lib/refusal';
 
-import { assertBusinessExists } from './businessGuards';
+import { assertBusinessExists, assertOwnerActive } from './businessGuards';
 
 interface Decision {
   businessId: string;
@@ -49,8 +49,10 @@ export async function applyDecision(
   const business = await context.firestore.runTransaction(async (transaction) => {
     const storedBusiness = (await transaction.get(reference)).data();
     assertBusinessExists(storedBusiness, businessId);
-    if (storedBusiness.status === status) return storedBusiness;
-    const { revision, name } = storedBusiness;
+    const { revision, name, ownerId, withheldStatus } = storedBusiness;
+    if (storedBusiness.status === status && withheldStatus === null) return storedBusiness;
+    if (status === 'listed' && ownerId !== null)
+      await assertOwnerActive(context.firestore, transaction, ownerId);
     if (expectedRevision !== undefined && expectedRevision !== revision) {
       throw createRefusal(
         'business_changed',
@@ -61,6 +63,7 @@ export async function applyDecision(
       ...storedBusiness,
       status,
       statusReason: reason,
+      withheldStatus: null,
       revision: revision + 1,
       updatedAt: context.getCurrentTime(),
     };

@@ -13,6 +13,7 @@ import { hideBusiness } from './hideBusiness';
 import { eraseMemberData, exportMemberData } from './memberData';
 import { saveBusiness } from './saveBusiness';
 
+export { syncWithheldBusiness } from './syncWithheldBusiness';
 export { hideBusiness };
 
 export const directoryFeature: ServerFeature = {

@@ -7,7 +7,6 @@ import type { saveBusinessContract } from '@domain/directory/contracts';
 import { buildOwnBusinessQuery } from '@domain/directory/queries';
 import { HOUR_MS } from '@domain/time/durations';
 import { attachMedia } from '@server/features/media';
-import { readMember } from '@server/features/members';
 import { recordAuditEntry } from '@server/lib/auditLog';
 import type { Handler } from '@server/lib/callable';
 import { deriveDocumentId } from '@server/lib/crypto';
@@ -15,7 +14,7 @@ import { createQuery, getReference } from '@server/lib/firestore';
 import { enforceRateLimit, type RateLimit } from '@server/lib/rateLimiter';
 import { createRefusal } from '@server/lib/refusal';
 
-import { assertBusinessExists, assertBusinessOwner } from './businessGuards';
+import { assertBusinessExists, assertBusinessOwner, assertOwnerActive } from './businessGuards';
 
 export const BUSINESS_SAVE_LIMIT: RateLimit = { name: 'saveBusiness', maxCount: 20, windowMs: HOUR_MS };
 
@@ -24,8 +23,8 @@ async function assertOwnerEligible(
   transaction: Transaction,
   ownerId: string,
 ): Promise<void> {
-  const owner = await readMember(firestore, transaction, ownerId);
-  const { empty } = await transaction.get(createQuery(firestore, buildOwnBusinessQuery(owner.id)));
+  await assertOwnerActive(firestore, transaction, ownerId);
+  const { empty } = await transaction.get(createQuery(firestore, buildOwnBusinessQuery(ownerId)));
   if (!empty) throw createRefusal('business_exists', `Member ${ownerId} already owns a business.`);
 }
 
@@ -63,10 +62,11 @@ export const saveBusiness: Handler<typeof saveBusinessContract> = async (
       ownerId,
       status: 'listed',
       statusReason: null,
+      withheldStatus: null,
       ...storedBusiness,
       ...fields,
       ...createIndexFields(fields),
-      ...(!isAdmin && { status: 'pending', statusReason: null }),
+      ...(!isAdmin && { status: 'pending', statusReason: null, withheldStatus: null }),
       revision: (storedBusiness?.revision ?? 0) + 1,
       updatedAt: context.getCurrentTime(),
     };

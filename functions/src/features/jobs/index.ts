@@ -8,6 +8,7 @@ import { removeJob } from './removeJob';
 import { saveJob } from './saveJob';
 import { setJobStatus } from './setJobStatus';
 
+export { syncWithheldJobs } from './syncWithheldJobs';
 export { removeJob };
 
 export const jobsFeature: ServerFeature = {

@@ -29,7 +29,7 @@ export const removeJob: Handler<typeof removeJobContract> = async (context, { jo
     const storedJob = (await transaction.get(reference)).data();
     assertJobExists(storedJob, jobId);
     if (storedJob.status === 'removed') return storedJob;
-    const removedJob: Job = { ...storedJob, status: 'removed', statusReason: reason };
+    const removedJob: Job = { ...storedJob, status: 'removed', statusReason: reason, isWithheld: false };
     transaction.set(reference, removedJob);
     recordAuditEntry(context, transaction, {
       action: 'job_removed',

@@ -18,7 +18,7 @@ export const setJobStatus: Handler<typeof setJobStatusContract> = async (context
     assertJobEditable(job, caller.id);
     // An unexpired job keeps its period, so closing and reopening cannot move it to the top of the board.
     const isRenewal = status === 'open' && getJobState(job, now) === 'expired';
-    transaction.update(reference, { status, ...(isRenewal && createPostingPeriod(now)) });
+    transaction.update(reference, { status, isWithheld: false, ...(isRenewal && createPostingPeriod(now)) });
   });
   return {};
 };

@@ -9,8 +9,8 @@ import { serveMedia } from './serveMedia';
 import { uploadMedia } from './uploadMedia';
 
 export { attachMedia } from './attachMedia';
-export { copyMediaAsEvidence } from './copyMediaAsEvidence';
 export { deleteMedia } from './mediaDocuments';
+export { prepareEvidenceCopy } from './prepareEvidenceCopy';
 
 export const mediaFeature: ServerFeature = {
   callables: [

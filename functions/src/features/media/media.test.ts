@@ -11,7 +11,7 @@ import { enforceRateLimit } from '@server/lib/rateLimiter';
 import { expectRefusal } from '@test/server/expectRefusal';
 import { createTestServer } from '@test/server/testServer';
 
-import { attachMedia, copyMediaAsEvidence, deleteMedia, mediaFeature } from '.';
+import { attachMedia, deleteMedia, mediaFeature, prepareEvidenceCopy } from '.';
 import { serveMedia } from './serveMedia';
 import { UPLOAD_RATE_LIMIT } from './uploadMedia';
 
@@ -153,14 +153,20 @@ describe('serveMedia', () => {
   it('serves evidence to admins only, also after the original is deleted', async () => {
     const { server, owner, admin, uploadImage, getStatus } = await setUpClub();
     const url = await uploadImage(owner, 'conversations/table');
-    const evidenceUrl = await copyMediaAsEvidence(server.dependencies, url);
+    const copyAsEvidence = () =>
+      server.firestore.runTransaction(async (transaction) => {
+        const imageCopy = await prepareEvidenceCopy(server.dependencies, transaction, url);
+        imageCopy?.writeCopy();
+        return imageCopy?.url ?? null;
+      });
+    const evidenceUrl = await copyAsEvidence();
     await deleteMedia(server.dependencies, url);
     await server.callFunction(removeMediaContract, owner, { url: evidenceUrl });
 
     expect(await getStatus(owner, url)).toBe(404);
     expect(await getStatus(owner, evidenceUrl)).toBe(403);
     expect(await getStatus(admin, evidenceUrl)).toBe(200);
-    expect(await copyMediaAsEvidence(server.dependencies, url)).toBeNull();
+    expect(await copyAsEvidence()).toBeNull();
   });
 });
 

@@ -1,3 +1,4 @@
+import { auditCollection } from '@domain/audit/auditEntry';
 import {
   blockMemberContract,
   createReportContract,
@@ -9,9 +10,10 @@ import type { ServerFeature } from '@server/lib/feature';
 
 import { blockMember } from './blockMember';
 import { createReport } from './createReport';
-import { deleteExpiredReports } from './deleteReports';
 import { eraseMemberData, exportMemberData } from './memberData';
+import { deleteExpiredReports } from './reportRetention';
 import { resolveReport } from './resolveReport';
+import { syncMemberListings } from './syncMemberListings';
 import { unblockMember } from './unblockMember';
 
 export const moderationFeature: ServerFeature = {
@@ -20,6 +22,13 @@ export const moderationFeature: ServerFeature = {
     implementCallable(unblockMemberContract, unblockMember),
     implementCallable(createReportContract, createReport),
     implementCallable(resolveReportContract, resolveReport),
+  ],
+  triggers: [
+    {
+      name: 'syncMemberListings',
+      document: `${auditCollection.path}/{entryId}`,
+      handleCreation: syncMemberListings,
+    },
   ],
   scheduledJobs: [{ name: 'deleteExpiredReports', intervalMinutes: 60, run: deleteExpiredReports }],
   exportMemberData,

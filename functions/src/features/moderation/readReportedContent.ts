@@ -4,13 +4,13 @@ import { businessCollection } from '@domain/directory/business';
 import { jobCollection } from '@domain/jobs/job';
 import { profileCollection } from '@domain/members/member';
 import { createBusinessEvidence, createJobEvidence } from '@domain/moderation/evidence';
-import type { ContentReport } from '@domain/moderation/report';
+import type { ContentReport, Evidence } from '@domain/moderation/report';
 import type { CallerContext } from '@server/lib/callable';
 import { getReference } from '@server/lib/firestore';
 import { createRefusal } from '@server/lib/refusal';
 
 type Target = Pick<ContentReport, 'targetType' | 'targetId' | 'conversationId'>;
-type ReportedContent = Pick<ContentReport, 'reportedMemberId' | 'evidence'>;
+type ReportedContent = Pick<ContentReport, 'reportedMemberId'> & { evidence: Evidence };
 /** Resolves to `null` when the content is missing or closed to the caller. */
 type ContentReader = (context: CallerContext, target: Target) => Promise<ReportedContent | null>;
 

@@ -68,6 +68,9 @@ export const resolveReport: Handler<typeof resolveReportContract> = async (conte
   const { reportId, resolution, reason } = input;
   const report = (await getReference(context.firestore, reportCollection, reportId).get()).data();
   if (report === undefined) throw createRefusal('report_not_found', `Report ${reportId} does not exist.`);
+  if (report.reportedMemberId === context.caller.id) {
+    throw createRefusal('self_resolution', `Report ${reportId} is about the caller ${context.caller.id}.`);
+  }
   if (report.resolution === resolution) return {};
   assertReportOpen(report);
   if (!isResolutionAllowed(report, resolution)) {

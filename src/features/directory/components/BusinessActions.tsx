@@ -45,11 +45,12 @@ export function DeleteBusinessButton({ businessId }: { businessId: string }): Re
 
 /** An admin's decisions: hide the listing, and approve it or list it again. */
 export function ReviewActions({
-  business: { id: businessId, status, revision },
+  business: { id: businessId, status, withheldStatus, revision },
 }: {
   business: Business;
 }): ReactNode {
   const { t } = useTranslation();
+  const isWithheld = withheldStatus !== null;
   const approval = useMutation(async () => {
     await callFunction(approveBusinessContract, { businessId, revision });
     showToast(t('directory.admin.approved'));
@@ -62,10 +63,10 @@ export function ReviewActions({
 
   return (
     <Row>
-      {status !== 'hidden' && (
+      {(status !== 'hidden' || isWithheld) && (
         <RemovalButton targetType="business" onConfirm={hideBusiness} style={layoutStyles.fill} />
       )}
-      {status !== 'listed' && (
+      {status !== 'listed' && !isWithheld && (
         <MutationButton
           mutation={approval}
           label={t(status === 'pending' ? 'directory.admin.approve' : 'directory.admin.relist')}

@@ -23,7 +23,7 @@ function BusinessDetail({ business }: { business: Business }): ReactNode {
   const { t } = useTranslation();
   const { locale } = useFormatters();
   const member = useMember();
-  const { id: businessId, ownerId, status, statusReason } = business;
+  const { id: businessId, ownerId, status, statusReason, withheldStatus } = business;
   const isOwner = ownerId === member.id;
   const isAdmin = member.role === 'admin';
   const editProps = {
@@ -53,7 +53,11 @@ function BusinessDetail({ business }: { business: Business }): ReactNode {
         {status !== 'listed' && (
           <Notice
             {...STATUS_APPEARANCES[status]}
-            message={appendReason(t(`directory.detail.notices.${status}`), statusReason, locale)}
+            message={appendReason(
+              t(`directory.detail.notices.${withheldStatus === null ? status : 'withheld'}`),
+              statusReason,
+              locale,
+            )}
           />
         )}
         <BusinessProfile business={business} />

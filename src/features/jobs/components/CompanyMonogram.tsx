@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { hashSeed } from '@/components/coverGeometry';
 import { layoutStyles } from '@/components/Layout';
 import { gradients, radii } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { hashSeed } from '@domain/hash';
 
 export function CompanyMonogram({ company }: { company: string }): ReactNode {
   const { formatUpperCase } = useFormatters();

@@ -67,7 +67,11 @@ function JobDetail({ job, state }: { job: Job; state: JobState }): ReactNode {
           <Notice
             tone={isRemoved ? 'error' : 'warning'}
             icon={EyeOff}
-            message={appendReason(t(`jobs.detail.notices.${state}`), job.statusReason, locale)}
+            message={appendReason(
+              t(`jobs.detail.notices.${job.isWithheld ? 'withheld' : state}`),
+              job.statusReason,
+              locale,
+            )}
           />
         )}
         <CoverCard seed={job.company} title={job.title} subtitle={job.company} />

@@ -10,12 +10,25 @@ import { FormSelectField, FormTextField } from '@/components/form/FormFields';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { FormSheet } from '@/components/FormSheet';
 import { ListRow } from '@/components/ListRow';
-import { Hint } from '@/components/Notice';
+import { Hint, Notice } from '@/components/Notice';
 import { useFormSubmit, useZodForm } from '@/hooks/useZodForm';
 import { callFunction } from '@/lib/backend/callFunction';
 import { showToast } from '@/lib/overlays/toast';
+import { MAX_BLOCK_COUNT } from '@domain/moderation/block';
 import { createReportContract, reportFieldsSchema } from '@domain/moderation/contracts';
 import { isBlockingReport, REPORT_REASONS, type ReportTarget } from '@domain/moderation/report';
+
+import { useBlockedMemberIds } from '../core/useBlocks';
+
+function BlockNotice({ targetId }: Pick<ReportTarget, 'targetId'>): ReactNode {
+  const { t } = useTranslation();
+  const blockedMemberIds = useBlockedMemberIds();
+  if (blockedMemberIds.size < MAX_BLOCK_COUNT || blockedMemberIds.has(targetId))
+    return <Hint icon={Ban} message={t('moderation.report.blockHint')} />;
+  return (
+    <Notice tone="warning" message={t('moderation.report.blockListFull', { maximum: MAX_BLOCK_COUNT })} />
+  );
+}
 
 /** Asks for a reason first, then for optional details. */
 export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose: () => void }): ReactNode {
@@ -29,7 +42,9 @@ export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose
   const submission = useFormSubmit(form, async (fields) => {
     const { hasBlocked } = await callFunction(createReportContract, { ...target, ...fields, requestId });
     onClose();
-    showToast(t(hasBlocked ? 'moderation.report.sentAndBlocked' : 'moderation.report.sent'));
+    if (hasBlocked) showToast(t('moderation.report.sentAndBlocked'));
+    else if (isBlockingReport(target)) showToast(t('moderation.report.sentWithoutBlock'), 'error');
+    else showToast(t('moderation.report.sent'));
   });
 
   return (
@@ -62,7 +77,7 @@ export function ReportSheet({ target, onClose }: { target: ReportTarget; onClose
             hint={target.targetType === 'message' ? t('moderation.report.messageHint') : undefined}
             multiline
           />
-          {isBlockingReport(target) && <Hint icon={Ban} message={t('moderation.report.blockHint')} />}
+          {isBlockingReport(target) && <BlockNotice targetId={target.targetId} />}
           <SubmitButton mutation={submission} label={t('moderation.report.send')} />
         </>
       )}

@@ -13,7 +13,12 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { ContentReport } from '@domain/moderation/report';
 
 const TARGET_ICONS = { message: MessageCircle, member: UserRound, job: BriefcaseBusiness, business: Store };
-const RESOLUTION_TONES = { remove: 'warning', suspend: 'error', dismiss: 'neutral' } as const;
+const RESOLUTION_TONES = {
+  remove: 'warning',
+  suspend: 'error',
+  dismiss: 'neutral',
+  account_deleted: 'neutral',
+} as const;
 
 export function ReportSummary({ report }: { report: ContentReport }): ReactNode {
   const { t } = useTranslation();

@@ -9,13 +9,14 @@ import { RowGroup } from '@/components/Card';
 import { DocumentLoader } from '@/components/DocumentLoader';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow, type ListRowProps } from '@/components/ListRow';
-import { Hint } from '@/components/Notice';
+import { Hint, Notice } from '@/components/Notice';
 import { ScrollContent, StackScreen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { useCachedDocument } from '@/hooks/useCachedDocument';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ScreenProps } from '@/lib/routes';
 import { openScreen } from '@/lib/routes/navigation';
+import { useMember } from '@/lib/session/sessionStore';
 import { memberCollection } from '@domain/members/member';
 import {
   reportCollection,
@@ -57,19 +58,25 @@ function ReportedMemberRow({ memberId }: { memberId: string }): ReactNode {
 function ReportDetail({ report }: { report: ContentReport }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { reportedMemberId, resolvedAt } = report;
+  const { reportedMemberId, evidence, resolvedBy, resolvedAt } = report;
+  const isAboutViewer = useMember().id === reportedMemberId;
+  const isOpen = report.status === 'open';
   return (
     <StackScreen
       title={t('moderation.review.title')}
-      footer={report.status === 'open' && <ReportActions report={report} />}
+      footer={isOpen && !isAboutViewer && <ReportActions report={report} />}
     >
       <ScrollContent>
         <ReportSummary report={report} />
+        {isOpen && isAboutViewer && <Notice tone="warning" message={t('refusals.self_resolution')} />}
         <Section title={t('moderation.review.evidence')}>
-          <EvidenceCard evidence={report.evidence} />
-          <Hint icon={Info} message={t('moderation.review.evidenceHint')} />
+          {evidence !== null && <EvidenceCard evidence={evidence} />}
+          <Hint
+            icon={Info}
+            message={t(`moderation.review.${evidence === null ? 'evidenceErased' : 'evidenceHint'}`)}
+          />
         </Section>
-        {report.details !== '' && (
+        {report.details !== '' && !isAboutViewer && (
           <Section title={t('moderation.review.details')}>
             <AppText color="textSecondary" selectable>
               {report.details}
@@ -79,10 +86,12 @@ function ReportDetail({ report }: { report: ContentReport }): ReactNode {
         <Section title={t('moderation.review.people')}>
           <RowGroup>
             {reportedMemberId !== null && <ReportedMemberRow memberId={reportedMemberId} />}
-            <MemberRecordRow memberId={report.reporterId} subtitle={t('moderation.review.reporter')} />
-            {resolvedAt !== null && (
+            {!isAboutViewer && (
+              <MemberRecordRow memberId={report.reporterId} subtitle={t('moderation.review.reporter')} />
+            )}
+            {resolvedBy !== null && resolvedAt !== null && (
               <MemberRecordRow
-                memberId={report.resolvedBy}
+                memberId={resolvedBy}
                 subtitle={t('moderation.review.resolver', { date: formatDate(resolvedAt, 'dateWithYear') })}
               />
             )}

@@ -25,7 +25,8 @@ import { ReportSummary } from '../components/ReportSummary';
 
 function ReportCard({ report }: { report: ContentReport }): ReactNode {
   const { t } = useTranslation();
-  const { title, body } = report.evidence;
+  const { evidence } = report;
+  const excerpt = evidence && (evidence.title ?? (evidence.body || t('moderation.review.image')));
 
   function openReport(): void {
     cacheDocument(reportCollection, report.id, report);
@@ -37,7 +38,7 @@ function ReportCard({ report }: { report: ContentReport }): ReactNode {
       <Card>
         <ReportSummary report={report} />
         <AppText color="textSecondary" numberOfLines={2}>
-          {title ?? (body || t('moderation.review.image'))}
+          {excerpt ?? t('moderation.review.evidenceErased')}
         </AppText>
       </Card>
     </Touchable>
