@@ -1,2 +1,3 @@
 export { PushPermissionCard } from './components/PushPermissionCard';
 export { useSuppressedConversation } from './core/useSuppressedConversation';
+export { listRegisteredTokens } from './services/deviceRegistration';

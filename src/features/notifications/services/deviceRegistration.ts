@@ -33,6 +33,13 @@ async function removeRegistrations(isObsolete: (registration: DeviceRegistration
   }
 }
 
+/** The tokens that this device has registered for the signed-in member. */
+export function listRegisteredTokens(): string[] {
+  return Object.values(storedRegistrations.getValue()).flatMap(({ memberId, token }) =>
+    memberId === getMember()?.id ? [token] : [],
+  );
+}
+
 /** Completes a sign-out that happened offline, or a session that ended without one. */
 export function removeFormerMemberRegistrations(): Promise<void> {
   return removeRegistrations(({ memberId }) => memberId !== getMember()?.id);
