@@ -46,7 +46,7 @@ describe('parsePrice', () => {
         fc.constantFrom(...LOCALES),
         (amountMinor, currency, locale) => {
           expect(parsePrice(formatPriceInput(amountMinor, currency, locale), currency)).toBe(amountMinor);
-          expect(parsePrice(formatMoney(amountMinor, 'TRY', locale), 'TRY')).toBe(amountMinor);
+          expect(parsePrice(formatMoney(amountMinor, currency, locale), currency)).toBe(amountMinor);
         },
       ),
       { seed: 1, numRuns: 500 },
@@ -68,5 +68,15 @@ describe('formatMoney', () => {
   it('follows the locale and omits zero decimals', () => {
     expect(formatMoney(125_000, 'TRY', 'en')).toBe('₺1,250');
     expect(formatMoney(125_050, 'TRY', 'tr')).toBe('₺1.250,50');
+  });
+
+  it.each([
+    ['USD', '$8.50'],
+    ['CAD', 'CA$8.50'],
+    ['CHF', 'CHF\u00a08.50'],
+    ['JPY', '¥850'],
+    ['KWD', 'KWD\u00a00.850'],
+  ] as const)('formats 850 minor units of %s as %s', (currency, expected) => {
+    expect(formatMoney(850, currency, 'en')).toBe(expected);
   });
 });

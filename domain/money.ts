@@ -10,15 +10,18 @@ export const MAX_PRICE_MINOR = 100_000_000;
 
 /** ISO 4217 exponents. They are fixed here because ICU data can differ between a phone and the server. */
 const NON_DEFAULT_EXPONENTS: Partial<Record<Currency, number>> = { JPY: 0, KWD: 3 };
+/** Hermes ignores `currencyDisplay: 'narrowSymbol'` on both platforms, and would print `TRY 1,250` in English. */
 const CURRENCY_SYMBOLS: Partial<Record<Currency, string>> = {
-  TRY: '₺|TL',
+  TRY: '₺',
   GBP: '£',
   EUR: '€',
-  USD: '\\$',
-  CAD: '\\$',
-  AUD: '\\$',
+  USD: '$',
+  CAD: 'CA$',
+  AUD: 'A$',
   JPY: '¥',
 };
+/** Accepted in a typed price, besides the code and the symbol. */
+const INFORMAL_SYMBOLS: Partial<Record<Currency, string>> = { TRY: 'TL', CAD: '$', AUD: '$' };
 
 export function getCurrencyExponent(currency: Currency): number {
   return NON_DEFAULT_EXPONENTS[currency] ?? 2;
@@ -28,13 +31,11 @@ export function getCurrencyExponent(currency: Currency): number {
 export function formatMoney(amountMinor: number, currency: Currency, locale: Locale): string {
   const exponent = getCurrencyExponent(currency);
   const fractionDigits = amountMinor % 10 ** exponent === 0 ? 0 : exponent;
-  return new Intl.NumberFormat(LANGUAGE_TAGS[locale], {
-    style: 'currency',
-    currency,
-    currencyDisplay: 'narrowSymbol',
+  const amountText = (amountMinor / 10 ** exponent).toLocaleString(LANGUAGE_TAGS[locale], {
     minimumFractionDigits: fractionDigits,
     maximumFractionDigits: fractionDigits,
-  }).format(amountMinor / 10 ** exponent);
+  });
+  return (CURRENCY_SYMBOLS[currency] ?? `${currency}\u00a0`) + amountText;
 }
 
 /** Editable text that `parsePrice` reads back as `amountMinor`. */
@@ -50,7 +51,8 @@ export function formatPriceInput(amountMinor: number, currency: Currency, locale
  */
 export function parsePrice(text: string, currency: Currency): number | null {
   const exponent = getCurrencyExponent(currency);
-  const unit = `(?:${currency}|${CURRENCY_SYMBOLS[currency] ?? currency})`;
+  const unitNames = [currency, CURRENCY_SYMBOLS[currency], INFORMAL_SYMBOLS[currency]].filter(Boolean);
+  const unit = `(?:${unitNames.join('|').replaceAll('$', '\\$')})`;
   const numberText = text
     .trim()
     .replace(new RegExp(`^${unit}|${unit}$`, 'i'), '')
