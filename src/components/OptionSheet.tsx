@@ -1,10 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createSearchPredicate, createSearchTokens } from '@domain/search';
 
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { RowGroup } from './Card';
 import type { ChoiceProps } from './choice';
 import { SearchField } from './form/SearchField';
@@ -13,23 +14,24 @@ import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 16;
+/** A sheet's content is not virtualised. */
+const OPTION_PAGE_SIZE = 40;
 
-/** A single choice from a list. Choosing closes the sheet. */
-export function OptionSheet<Value extends string>({
-  title,
-  options,
-  value,
-  onChange,
-  onClose,
-}: ChoiceProps<Value> & { title: string; onClose: () => void }): ReactNode {
+function OptionList<Value extends string>({ options, value, onChange }: ChoiceProps<Value>): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const isMatch = createSearchPredicate(searchText);
-  const matches = options.filter(({ label, description = '' }) =>
-    isMatch({ searchTokens: createSearchTokens(label, description) }),
+  const [rowLimit, setRowLimit] = useState(OPTION_PAGE_SIZE);
+  const searchableOptions = useMemo(
+    () =>
+      options.map((option) => ({
+        ...option,
+        searchTokens: createSearchTokens(option.label, option.description ?? '', option.value),
+      })),
+    [options],
   );
+  const matches = searchableOptions.filter(createSearchPredicate(searchText));
   return (
-    <Sheet title={title} onClose={onClose}>
+    <>
       {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
         <SearchField label={t('common.search')} value={searchText} onChange={setSearchText} />
       )}
@@ -39,7 +41,7 @@ export function OptionSheet<Value extends string>({
         </AppText>
       )}
       <RowGroup>
-        {matches.map((option) => (
+        {matches.slice(0, rowLimit).map((option) => (
           <ListRow
             key={option.value}
             role="radio"
@@ -48,13 +50,37 @@ export function OptionSheet<Value extends string>({
             subtitle={option.description}
             hasChevron={false}
             trailing={option.value === value && <Icon icon={Check} color="accentSelected" />}
-            onPress={() => {
-              onClose();
-              onChange(option.value);
-            }}
+            onPress={() => onChange(option.value)}
           />
         ))}
       </RowGroup>
+      {matches.length > rowLimit && (
+        <Button
+          label={t('common.showMore')}
+          variant="text"
+          onPress={() => setRowLimit(rowLimit + OPTION_PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}
+
+/** A single choice from a list. Choosing closes the sheet. */
+export function OptionSheet<Value extends string>({
+  title,
+  onChange,
+  onClose,
+  ...listProps
+}: ChoiceProps<Value> & { title: string; onClose: () => void }): ReactNode {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <OptionList
+        {...listProps}
+        onChange={(value) => {
+          onClose();
+          onChange(value);
+        }}
+      />
     </Sheet>
   );
 }

@@ -6,6 +6,8 @@ import { MemberContext } from '@/lib/session/sessionStore';
 /**
  * A bottom sheet, open while it is mounted. Its children render in `SheetHost`, because iOS presents one
  * modal at a time: they can use the member and translations, but no context of the surrounding screen.
+ * They receive props one commit late, which makes a native input revert each keystroke: keep typed text in
+ * a child's state or in a form.
  */
 export function Sheet({ children, ...content }: SheetContent): null {
   const sheetId = useId();
