@@ -7,17 +7,18 @@ export interface ProxiedStack extends Record<'auth' | 'firestore' | 'functions',
   /** The app derives its backend ports from its own, so one opened here uses the proxies. */
   webOrigin: string;
   /** Running totals of Firestore's listen stream. */
-  traffic: { documentCount: number; listenerCount: number };
+  traffic: { documentCount: number; listenerCount: number; unansweredCount: number };
   closeProxies: () => void;
 }
 
 export async function startProxiedStack(environment: DevEnvironment): Promise<ProxiedStack> {
   const { getPort, webOrigin } = createDevEnvironment(environment.portOffset + PROXY_PORT_DISTANCE);
-  const traffic = { documentCount: 0, listenerCount: 0 };
+  const traffic = { documentCount: 0, listenerCount: 0, unansweredCount: 0 };
 
   function countMessages(chunk: Buffer): void {
     const countOccurrences = (text: string): number => chunk.toString().split(text).length - 1;
     traffic.documentCount += countOccurrences('"documentChange"');
+    traffic.unansweredCount += countOccurrences('addTarget') - countOccurrences('"CURRENT"');
     traffic.listenerCount += countOccurrences('addTarget') - countOccurrences('removeTarget');
   }
 
