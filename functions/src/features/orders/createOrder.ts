@@ -3,7 +3,6 @@ import * as logger from 'firebase-functions/logger';
 import type { createOrderContract } from '@domain/ticketing/contracts';
 import { buildCheckoutReturnUrl, orderCollection, type Order } from '@domain/ticketing/order';
 import type { DeferredCallerHandler } from '@server/lib/callable';
-import { deriveDocumentId } from '@server/lib/crypto';
 import type { Dependencies } from '@server/lib/dependencies';
 import { getReference } from '@server/lib/firestore';
 import type { Checkout } from '@server/lib/providers/paymentProcessor';
@@ -12,6 +11,7 @@ import { createRefusal } from '@server/lib/refusal';
 import { changeSeats } from '../seats';
 import { changeOrder } from './changeOrder';
 import { holdSeats } from './holdSeats';
+import { deriveOrderId } from './orderIds';
 import { failOrder } from './orderTransitions';
 
 function releaseHold(dependencies: Dependencies, heldOrder: Order): Promise<void> {
@@ -35,7 +35,7 @@ function storeCheckout(
 
 export const createOrder: DeferredCallerHandler<typeof createOrderContract> = async (context, input) => {
   const { callerId, paymentProcessor, settings } = context;
-  const orderId = deriveDocumentId(callerId, input.eventId, input.requestId);
+  const orderId = deriveOrderId(context, callerId, input.eventId, input.requestId);
   const scope = { memberIds: [callerId], orderIds: [orderId] };
 
   const { order, event, locale, processor } = await changeSeats(context, input.eventId, scope, (ledger) => {

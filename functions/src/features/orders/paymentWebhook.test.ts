@@ -79,13 +79,30 @@ describe('a payment webhook', () => {
     },
   );
 
-  it('ignores an invalid signature and an unknown order', async () => {
+  it('ignores an invalid signature and another system’s order', async () => {
     const { fixture, orderId, createWebhook, sendWebhook } = await setUpUnpaidOrder();
     const alteredWebhook = { ...createWebhook({ outcome: 'failed' }), rawBody: createWebhook().rawBody };
     expect(await processPaymentWebhook(fixture.dependencies, alteredWebhook)).toBe('invalid_signature');
-    expect(await sendWebhook({ orderId: 'missing' })).toBe('unknown_order');
-    expect(await sendWebhook({ orderId: 'shop/17' })).toBe('unknown_order');
+    expect(await sendWebhook({ orderId: 'missing' })).toBe('foreign_order');
+    expect(await sendWebhook({ orderId: 'shop/17' })).toBe('foreign_order');
+    expect(await fixture.readRefunds()).toEqual([]);
     expect(await fixture.readOrder(orderId)).toMatchObject({ status: 'created' });
+  });
+
+  it('refunds the payment of a lost order once, but only in the deployment that issued the order', async () => {
+    const { fixture, orderId, createWebhook, sendWebhook } = await setUpUnpaidOrder();
+    await fixture.firestore.doc(`orders/${orderId}`).delete();
+    const settings = { ...fixture.dependencies.settings, linkOrigin: 'https://staging.mimoza.example' };
+
+    expect(await processPaymentWebhook({ ...fixture.dependencies, settings }, createWebhook())).toBe(
+      'foreign_order',
+    );
+    await sendWebhook({ outcome: 'failed' });
+    expect(await fixture.readRefunds()).toEqual([]);
+
+    await sendWebhook();
+    await sendWebhook();
+    expect(await fixture.readRefunds()).toMatchObject([{ amountMinor: 1700 }]);
   });
 
   it.each([{ amountMinor: 850 }, { currency: 'GBP' }])(

@@ -4,16 +4,21 @@ import { idSchema } from '@domain/fields';
 import type { Order } from '@domain/ticketing/order';
 import type { Dependencies } from '@server/lib/dependencies';
 import type { HttpEndpoint } from '@server/lib/feature';
-import type { PaymentNotification, WebhookRequest } from '@server/lib/providers/paymentProcessor';
+import type {
+  PaymentNotification,
+  PaymentProcessor,
+  WebhookRequest,
+} from '@server/lib/providers/paymentProcessor';
 
 import { findEventRefusal, type SeatLedger } from '../seats';
 import { changeOrder, readOrder } from './changeOrder';
 import { findPurchaseRefusal } from './findPurchaseRefusal';
+import { isOwnOrderId } from './orderIds';
 import { confirmOrder, expireUnpaidOrder, failOrder, queueRefund } from './orderTransitions';
 import { sendRefunds } from './refundQueue';
 
-/** Redelivery cannot help an unknown order, so it is acknowledged. A thrown error responds with 500. */
-const HTTP_STATUS_CODES = { processed: 200, unknown_order: 200, invalid_signature: 401, no_processor: 503 };
+/** Another system's order is acknowledged, to end its redelivery. A thrown error responds with 500. */
+const HTTP_STATUS_CODES = { processed: 200, foreign_order: 200, invalid_signature: 401, no_processor: 503 };
 
 function canIssueTickets(ledger: SeatLedger, order: Order): boolean {
   if (order.status === 'created') return findEventRefusal(ledger) === null;
@@ -48,6 +53,22 @@ function applyNotification(
   return 'refund_queued';
 }
 
+/** If this rejects, the processor redelivers the webhook. */
+function refundUnmatchedPayment(
+  paymentProcessor: PaymentProcessor,
+  { orderId, processorRef, amountMinor, currency }: PaymentNotification,
+): Promise<void> {
+  logger.error(
+    `Refunding payment ${processorRef} of ${amountMinor} ${currency}: order ${orderId} is missing or does not match it.`,
+  );
+  return paymentProcessor.refundPayment({
+    processorRef,
+    amountMinor,
+    currency,
+    idempotencyKey: `unmatched-${processorRef}`,
+  });
+}
+
 /** The only path by which an order becomes paid. Webhooks may repeat and arrive in any order. */
 export async function processPaymentWebhook(
   dependencies: Dependencies,
@@ -58,31 +79,27 @@ export async function processPaymentWebhook(
   const notification = await paymentProcessor.webhook(request);
   if (notification === null) return 'invalid_signature';
 
-  const { orderId, processorRef, amountMinor, currency } = notification;
+  const { orderId } = notification;
   const storedOrder = idSchema.safeParse(orderId).success
     ? await readOrder(dependencies, orderId)
     : undefined;
   if (storedOrder === undefined) {
-    logger.error(`Payment ${processorRef} names unknown order ${orderId}.`);
-    return 'unknown_order';
+    if (!isOwnOrderId(dependencies, orderId)) {
+      logger.error(
+        `Payment ${notification.processorRef} names order ${orderId}, which this deployment did not issue.`,
+      );
+      return 'foreign_order';
+    }
+    // Orders are never deleted, but a restored backup lacks the newest ones.
+    if (notification.outcome === 'paid') await refundUnmatchedPayment(paymentProcessor, notification);
+    return 'processed';
   }
 
   const result = await changeOrder(dependencies, storedOrder, (ledger, order) =>
     applyNotification(ledger, order, notification),
   );
   if (result === 'refund_queued') await sendRefunds(dependencies, [orderId]);
-  if (result === 'unmatched') {
-    logger.error(
-      `Refunding payment ${processorRef} of ${amountMinor} ${currency}: it does not match order ${orderId}.`,
-    );
-    // If this rejects, the processor redelivers the webhook.
-    await paymentProcessor.refundPayment({
-      processorRef,
-      amountMinor,
-      currency,
-      idempotencyKey: `unmatched-${processorRef}`,
-    });
-  }
+  if (result === 'unmatched') await refundUnmatchedPayment(paymentProcessor, notification);
   return 'processed';
 }
 
