@@ -8,6 +8,7 @@ import { saveEventContract } from '@domain/events/contracts';
 import { eventCollection } from '@domain/events/event';
 import { uploadMediaContract } from '@domain/media/contracts';
 import { mediaCollection } from '@domain/media/media';
+import { eventNoticeCollection } from '@domain/ticketing/notice';
 import { expectRefusal } from '@test/server/expectRefusal';
 import { createTestServer } from '@test/server/testServer';
 
@@ -66,11 +67,21 @@ describe('saveEvent', () => {
     [{ priceMinor: 0 }, 'pricing_locked'],
     [{ currency: 'GBP' }, 'pricing_locked'],
     [{ status: 'draft' }, 'publication_locked'],
+    [{ startsAt: new Date('2020-01-01'), endsAt: new Date('2020-01-02') }, 'event_in_past'],
   ])('refuses the edit %o once seats are taken', async (overrides, reason) => {
     const { server, saveEvent } = await setUpAdmin();
     const event = await server.addEvent({ priceMinor: 850, confirmedSeatCount: 3, heldSeatCount: 2 });
     await expectRefusal(saveEvent({ ...event, eventId: event.id, ...overrides }), reason);
     expect(await server.readDocument(eventCollection, event.id)).toEqual(event);
+  });
+
+  it('corrects a past event without notifying its ticket holders', async () => {
+    const { server, saveEvent } = await setUpAdmin();
+    const event = await server.addEvent({ startsAt: new Date('2020-01-01'), confirmedSeatCount: 3 });
+    await saveEvent({ ...event, eventId: event.id, venueName: 'Pera Salonu' });
+
+    expect(await server.readDocument(eventCollection, event.id)).toMatchObject({ venueName: 'Pera Salonu' });
+    expect(await server.readCollection(eventNoticeCollection)).toEqual([]);
   });
 
   it('keeps its uploaded cover from expiring', async () => {

@@ -2,7 +2,13 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { saveEventContract } from '@domain/events/contracts';
 import { formatCoordinates } from '@domain/events/coordinates';
-import { eventCollection, eventSchema, isFreeEvent, type ClubEvent } from '@domain/events/event';
+import {
+  eventCollection,
+  eventSchema,
+  hasEventEnded,
+  isFreeEvent,
+  type ClubEvent,
+} from '@domain/events/event';
 import { createSearchTokens } from '@domain/search';
 import { recordAuditEntry } from '@server/lib/auditLog';
 import type { Handler, HandlerInput } from '@server/lib/callable';
@@ -34,9 +40,17 @@ function assertEditAllowed(event: ClubEvent, fields: EventFields): void {
     throw createRefusal('publication_locked', `status cannot be draft: ${summary}.`);
 }
 
+/** A mistyped date would end an upcoming event, and so void its tickets with no refund. */
+function assertEndAllowed(storedEvent: ClubEvent | undefined, fields: EventFields, now: Date): void {
+  const hasStarted = storedEvent?.status === 'published' && storedEvent.startsAt <= now;
+  if (fields.status === 'published' && !hasStarted && fields.endsAt <= now) {
+    throw createRefusal('event_in_past', `endsAt ${fields.endsAt.toISOString()} is in the past.`);
+  }
+}
+
 function announceChanges(ledger: SeatLedger, previousEvent: ClubEvent): void {
   const { event, now } = ledger;
-  if (event.confirmedSeatCount === 0) return;
+  if (event.confirmedSeatCount === 0 || hasEventEnded(event, now)) return;
   const hasTimeChanged =
     event.startsAt.getTime() !== previousEvent.startsAt.getTime() ||
     event.endsAt.getTime() !== previousEvent.endsAt.getTime();
@@ -84,10 +98,7 @@ export const saveEvent: Handler<typeof saveEventContract> = async (
       throw createRefusal('event_not_found', `Event ${eventId} does not exist.`);
     }
     const ledger = storedEvent && (await editEvent(context, transaction, storedEvent, fields));
-    const isPublishing = fields.status === 'published' && storedEvent?.status !== 'published';
-    if (isPublishing && fields.endsAt <= context.getCurrentTime()) {
-      throw createRefusal('event_in_past', `endsAt ${fields.endsAt.toISOString()} is in the past.`);
-    }
+    assertEndAllowed(storedEvent, fields, context.getCurrentTime());
     const writeCover = await attachMedia(context, transaction, {
       ownerId: context.caller.id,
       purpose: 'cover',
