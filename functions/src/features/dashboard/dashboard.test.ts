@@ -102,7 +102,7 @@ test('the export for Turkish Excel uses semicolons', async () => {
     delimiter: ';',
   });
   expect(csvText.split('\r\n')).toEqual([
-    '\uFEFF"Ad";"Davet eden";"E-posta";"Referans";"Durum";"Giriş zamanı"',
+    '\uFEFF"Ad";"Davet eden";"E-posta";"Bilet kodu";"Durum";"Giriş zamanı"',
     '"Ay; Su";;"leyla@example.com";"K7M 4QX";"Geçerli";',
     '',
   ]);

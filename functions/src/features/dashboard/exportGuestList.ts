@@ -4,9 +4,9 @@ import { memberCollection } from '@domain/members/member';
 import { recordAuditEntry } from '@server/lib/auditLog';
 import type { Handler } from '@server/lib/callable';
 import { iteratePages, readDocumentsById } from '@server/lib/firestore';
+import { readEvent } from '@server/lib/readEvent';
 
 import { createCsvRecord, formatGuestListCsv, type CsvRecord } from './guestListCsv';
-import { readEvent } from './readEvent';
 
 /** The file holds full email addresses, so each export is audited. */
 export const exportGuestList: Handler<typeof exportGuestListContract> = async (

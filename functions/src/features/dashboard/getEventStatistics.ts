@@ -11,8 +11,7 @@ import {
 } from '@domain/dashboard/queries';
 import type { Handler, HandlerOutput } from '@server/lib/callable';
 import { countDocuments, createQuery, parseSnapshot } from '@server/lib/firestore';
-
-import { readEvent } from './readEvent';
+import { readEvent } from '@server/lib/readEvent';
 
 type Contract = typeof getEventStatisticsContract;
 

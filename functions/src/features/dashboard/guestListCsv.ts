@@ -23,7 +23,7 @@ const HEADERS: Localized<CsvRecord> = {
     name: 'Ad',
     hostName: 'Davet eden',
     email: 'E-posta',
-    reference: 'Referans',
+    reference: 'Bilet kodu',
     status: 'Durum',
     checkedInAt: 'Giriş zamanı',
   },

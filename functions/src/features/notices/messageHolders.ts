@@ -1,4 +1,3 @@
-import { eventCollection } from '@domain/events/event';
 import type { messageHoldersContract } from '@domain/ticketing/contracts';
 import { eventNoticeCollection } from '@domain/ticketing/notice';
 import { buildHoldersQuery } from '@domain/ticketing/queries';
@@ -6,6 +5,7 @@ import { recordAuditEntry } from '@server/lib/auditLog';
 import type { Handler } from '@server/lib/callable';
 import { deriveDocumentId } from '@server/lib/crypto';
 import { countDocuments, getReference } from '@server/lib/firestore';
+import { readEvent } from '@server/lib/readEvent';
 import { createRefusal } from '@server/lib/refusal';
 
 import { writeNotice } from './writeNotice';
@@ -15,8 +15,7 @@ export const messageHolders: Handler<typeof messageHoldersContract> = async (
   { eventId, message, requestId },
 ) => {
   const { firestore, getCurrentTime } = context;
-  const event = (await getReference(firestore, eventCollection, eventId).get()).data();
-  if (event === undefined) throw createRefusal('event_not_found', `Event ${eventId} does not exist.`);
+  const event = await readEvent(firestore, eventId);
   if ((await countDocuments(firestore, buildHoldersQuery(eventId))) === 0) {
     throw createRefusal('no_ticket_holders', `Event ${eventId} has no ticket holders.`);
   }
