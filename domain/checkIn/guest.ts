@@ -23,6 +23,7 @@ export interface Guest extends Pick<
   hostName: string | null;
   maskedEmail: string;
   photoUrl: string | null;
+  isVip: boolean;
   isHolderSuspended: boolean;
   tokenHash: string;
   revokedTokenHashes: string[];
@@ -52,6 +53,7 @@ export function createGuest(ticket: Ticket, holder: Member | undefined): Guest {
     hostName: ticket.isGuest ? (holder?.firstName ?? null) : null,
     maskedEmail: holder === undefined ? '' : maskEmail(holder.email),
     photoUrl: ticket.isGuest ? null : (holder?.photoUrl ?? null),
+    isVip: !ticket.isGuest && holder?.tier === 'vip',
     isHolderSuspended: holder?.status === 'suspended',
     orderPosition: ticket.orderPosition,
     orderQuantity: ticket.orderQuantity,

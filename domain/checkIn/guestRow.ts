@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { ticketStatusSchema } from '../tickets/ticket';
 import type { Guest } from './guest';
 
+/** A boolean as 0 or 1, which is shorter in JSON. */
+const flagSchema = z.number();
+
 /** A `Guest` without field names, which would double the size of a list on the wire and in device storage. */
 export const guestRowSchema = z.tuple([
   z.string(),
@@ -12,13 +15,14 @@ export const guestRowSchema = z.tuple([
   z.string().nullable(),
   z.string(),
   z.string().nullable(),
-  z.boolean(),
+  flagSchema,
   z.number(),
   z.number(),
   z.number().nullable(),
   z.string().nullable(),
   z.string(),
   z.array(z.string()),
+  flagSchema,
 ]);
 export type GuestRow = z.infer<typeof guestRowSchema>;
 
@@ -31,13 +35,14 @@ export function encodeGuest(guest: Guest): GuestRow {
     guest.hostName,
     guest.maskedEmail,
     guest.photoUrl,
-    guest.isHolderSuspended,
+    Number(guest.isHolderSuspended),
     guest.orderPosition,
     guest.orderQuantity,
     guest.checkedInAt?.getTime() ?? null,
     guest.checkInScanId,
     guest.tokenHash,
     guest.revokedTokenHashes,
+    Number(guest.isVip),
   ];
 }
 
@@ -50,12 +55,13 @@ export function decodeGuest(row: GuestRow): Guest {
     hostName: row[4],
     maskedEmail: row[5],
     photoUrl: row[6],
-    isHolderSuspended: row[7],
+    isHolderSuspended: row[7] === 1,
     orderPosition: row[8],
     orderQuantity: row[9],
     checkedInAt: row[10] === null ? null : new Date(row[10]),
     checkInScanId: row[11],
     tokenHash: row[12],
     revokedTokenHashes: row[13],
+    isVip: row[14] === 1,
   };
 }

@@ -23,7 +23,7 @@ export const checkIn = {
     suspended_holder: 'Her tickets can’t be used for now.',
     transferred: 'This is its old code. The new holder has her own.',
     unknown_code: 'This isn’t a Mimoza ticket.',
-    not_listed: 'The ticket may be newer than this phone’s guest list.',
+    not_listed: 'It may be new, or fake. Ask her to open it in her Wallet.',
   },
   scanner: {
     title: 'Door · {{title}}',
@@ -33,7 +33,7 @@ export const checkIn = {
     dismissHint: 'Clears the result and scans again',
     orderPosition: '{{position}} of {{quantity}}',
     arrivedOfTotal: 'of {{totalCount, number}} arrived',
-    admitUnlisted: 'Let her in anyway',
+    admitUnlisted: 'Let her in unverified',
     findGuest: 'Find a guest by name',
     torchOn: 'Turn torch on',
     torchOff: 'Turn torch off',

@@ -25,7 +25,7 @@ export const checkIn: Catalogue['checkIn'] = {
     suspended_holder: 'Biletleri şimdilik kullanılamaz.',
     transferred: 'Bu, biletin eski kodu. Yenisi devralan üyede.',
     unknown_code: 'Bu bir Mimoza bileti değil.',
-    not_listed: 'Bilet, bu telefondaki listeden daha yeni olabilir.',
+    not_listed: 'Yeni de olabilir, sahte de. Bileti cüzdanında açmasını iste.',
   },
   scanner: {
     title: 'Kapı · {{title}}',
@@ -35,7 +35,7 @@ export const checkIn: Catalogue['checkIn'] = {
     dismissHint: 'Sonucu kapatır ve yeniden okutur',
     orderPosition: '{{position}}/{{quantity}}',
     arrivedOfTotal: '/ {{totalCount, number}} kişi geldi',
-    admitUnlisted: 'Yine de içeri al',
+    admitUnlisted: 'Doğrulamadan içeri al',
     findGuest: 'Katılımcıyı adıyla bul',
     torchOn: 'Feneri aç',
     torchOff: 'Feneri kapat',
@@ -72,7 +72,7 @@ export const checkIn: Catalogue['checkIn'] = {
   },
   guests: {
     title: 'Katılımcı listesi',
-    search: 'Ad ya da referans ara',
+    search: 'Ad ya da bilet kodu ara',
     filters: { all: 'Tümü', valid: 'Beklenen', checked_in: 'Gelen' },
     checkIn: 'İçeri al',
     checkInLabel: 'İçeri al: {{name}}, {{reference}}',
@@ -85,7 +85,7 @@ export const checkIn: Catalogue['checkIn'] = {
     },
     empty: { all: 'Henüz bilet yok', valid: 'Beklenen kimse yok', checked_in: 'Henüz gelen yok' },
     emptyMessage: 'Üyeler yer ayırdıkça ve geldikçe liste kendiliğinden güncellenir.',
-    noMatches: 'Kimse bulunamadı. Yalnızca adını, davet eden üyeyi ya da biletin referansını dene.',
+    noMatches: 'Kimse bulunamadı. Yalnızca adını, davet eden üyeyi ya da bilet kodunu dene.',
   },
   log: {
     title: 'Giriş kayıtları',

@@ -1,3 +1,4 @@
+import { DoorDataEraser } from '@/features/checkIn/components/DoorDataEraser';
 import { DoorShortcuts } from '@/features/checkIn/components/DoorShortcuts';
 import { DoorSync } from '@/features/checkIn/components/DoorSync';
 import { DoorScannerScreen } from '@/features/checkIn/screens/DoorScannerScreen';
@@ -29,6 +30,7 @@ export const checkInModule: NavigationModule = {
     ScanLog: { path: 'admin/events/:eventId/scans', audiences: ADMINS, getComponent: () => ScanLogScreen },
   },
   slots: {
+    appOverlays: [() => DoorDataEraser],
     memberOverlays: [() => DoorSync],
     eventListSections: [() => DoorShortcuts],
     eventSections: [() => OrganiserSection],

@@ -27,13 +27,16 @@ function GuestListPrefetch({ event }: { event: ClubEvent }): null {
 
 function GuestListsSync(): ReactNode {
   const hour = useCurrentTime(HOUR_MS);
-  useEffect(() => runInBackground('Evicting guest lists', evictGuestLists()), [hour]);
   useRemoteValue({
     valueKey: hour.toISOString(),
     subscribeToValue: (_onValue, onError) =>
       subscribeToQuery(
         buildDoorEventsQuery(hour),
-        (events) => runInBackground('Storing the door events', doorEvents.setValue(events)),
+        (events) => {
+          runInBackground('Storing the door events', doorEvents.setValue(events));
+          // Eviction follows the device's clock, so it runs only while a list can be downloaded again.
+          runInBackground('Evicting guest lists', evictGuestLists());
+        },
         onError,
       ),
   });

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
@@ -21,6 +20,7 @@ import { formatGuestName, formatHostNote, joinDetails } from '../core/guestText'
 import { useOutcomeFormatter } from '../core/useOutcomeFormatter';
 import { useUndoCheckIn } from '../core/useUndoCheckIn';
 import { checkInGuest } from '../services/checkInGuest';
+import { GuestAvatar } from './GuestAvatar';
 
 export function GuestListRow({ event, guest }: { event: ClubEvent; guest: Guest }): ReactNode {
   const { t } = useTranslation();
@@ -73,7 +73,7 @@ export function GuestListRow({ event, guest }: { event: ClubEvent; guest: Guest 
   return (
     <ListRow
       testID="guest-row"
-      leading={<Avatar name={guest.holderName || (guest.hostName ?? '')} photoUrl={guest.photoUrl} />}
+      leading={<GuestAvatar guest={guest} />}
       title={name}
       subtitle={joinDetails(
         reference,

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { Column, layoutStyles } from '@/components/Layout';
 import { Touchable } from '@/components/Touchable';
@@ -16,6 +15,7 @@ import { getOutcomeTone, OUTCOME_ICONS, type OutcomeTone } from '../core/outcome
 import { useOutcomeFormatter } from '../core/useOutcomeFormatter';
 import type { ScannerState } from '../core/useTicketScanner';
 import type { Verdict } from '../services/checkInGuest';
+import { GuestAvatar } from './GuestAvatar';
 
 /** The text is already large, and the preview needs the remaining height. */
 const MAX_FONT_SCALE = 1.3;
@@ -66,6 +66,7 @@ export function VerdictPanel({ state, timeZone, onDismiss }: VerdictPanelProps):
     if (guest === undefined) return t(`checkIn.outcomeHints.${outcome}`);
     return joinDetails(
       formatGuestName(t, guest.holderName, guest.hostName),
+      guest.isVip && t('common.vip'),
       formatHostNote(t, guest.holderName, guest.hostName),
       guest.orderQuantity > 1 &&
         t('checkIn.scanner.orderPosition', { position: guest.orderPosition, quantity: guest.orderQuantity }),
@@ -93,9 +94,7 @@ export function VerdictPanel({ state, timeZone, onDismiss }: VerdictPanelProps):
         detail={formatDetail(state.verdict)}
         onDismiss={onDismiss}
       >
-        {guest && (
-          <Avatar name={guest.holderName || (guest.hostName ?? '')} photoUrl={guest.photoUrl} size={52} />
-        )}
+        {guest && <GuestAvatar guest={guest} size={52} />}
       </Banner>
     );
   }

@@ -66,6 +66,7 @@ function DoorScanner({ event }: { event: ClubEvent }): ReactNode {
           {state.status === 'decided' && state.verdict.outcome === 'not_listed' && (
             <Button
               label={t('checkIn.scanner.admitUnlisted')}
+              variant="danger"
               onPress={() => scanner.admitUnlisted(state.verdict)}
             />
           )}
