@@ -6,7 +6,14 @@ import type { Locale } from '../locale';
 import { CURRENCIES, formatPriceInput, MAX_PRICE_MINOR, parsePrice } from '../money';
 import type { RefusalReason } from '../refusals';
 import { addMilliseconds, DAY_MS } from '../time/durations';
-import { convertToInstant, convertToLocalDateTime, localDateTimeSchema } from '../time/timeZones';
+import {
+  convertToInstant,
+  convertToLocalDateTime,
+  isLocalDateTime,
+  localDateTimeSchema,
+  parseAsUtc,
+  shiftLocalDateTime,
+} from '../time/timeZones';
 import { eventFieldsSchema, findScheduleViolation } from './contracts';
 import { formatCoordinates, isShortMapLink, parseCoordinates } from './coordinates';
 import { isFreeEvent, type ClubEvent } from './event';
@@ -109,12 +116,13 @@ export function convertEventToForm(event: ClubEvent, locale: Locale): EventFormV
 export function duplicateEventForm(event: ClubEvent, locale: Locale, now: Date): EventFormValues {
   const weekMs = 7 * DAY_MS;
   const shiftMs = Math.max(1, Math.ceil((now.getTime() - event.startsAt.getTime()) / weekMs)) * weekMs;
-  const shiftDate = (date: string): string =>
-    addMilliseconds(new Date(date), shiftMs).toISOString().slice(0, 10);
   const { start, end, ...values } = convertEventToForm(event, locale);
-  return {
-    ...values,
-    start: { ...start, date: shiftDate(start.date) },
-    end: { ...end, date: shiftDate(end.date) },
-  };
+  return { ...values, start: shiftLocalDateTime(start, shiftMs), end: shiftLocalDateTime(end, shiftMs) };
+}
+
+/** The wall-clock duration in milliseconds, or `null` unless `start` and `end` are a valid schedule. */
+export function measureFormDuration({ start, end }: EventFormValues): number | null {
+  if (!isLocalDateTime(start) || !isLocalDateTime(end)) return null;
+  const [startMs, endMs] = [parseAsUtc(start), parseAsUtc(end)];
+  return findScheduleViolation(new Date(startMs), new Date(endMs)) === null ? endMs - startMs : null;
 }

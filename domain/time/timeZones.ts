@@ -25,12 +25,13 @@ function isTimeZone(name: string): boolean {
 
 export const timeZoneSchema = z.string().max(64).refine(isTimeZone, createIssue('invalid_time_zone'));
 
+export function isLocalDateTime(value: LocalDateTime): boolean {
+  return /^20\d\d-\d\d-\d\d$/.test(value.date) && !Number.isNaN(parseAsUtc(value));
+}
+
 export const localDateTimeSchema = z
   .object({ date: z.string(), time: z.string() })
-  .refine(
-    ({ date, time }) => /^20\d\d-\d\d-\d\d$/.test(date) && !Number.isNaN(Date.parse(`${date}T${time}:00Z`)),
-    createIssue('invalid_date_time'),
-  );
+  .refine(isLocalDateTime, createIssue('invalid_date_time'));
 
 export function convertToLocalDateTime(instant: Date, timeZone: string): LocalDateTime {
   // Reading digits from `format` behaves the same on V8 and on both Hermes platforms.
@@ -47,8 +48,13 @@ export function convertToLocalDateTime(instant: Date, timeZone: string): LocalDa
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
-function parseAsUtc({ date, time }: LocalDateTime): number {
+export function parseAsUtc({ date, time }: LocalDateTime): number {
   return Date.parse(`${date}T${time}:00Z`);
+}
+
+/** Adds wall-clock time, which no daylight-saving change affects. */
+export function shiftLocalDateTime(value: LocalDateTime, durationMs: number): LocalDateTime {
+  return convertToLocalDateTime(new Date(parseAsUtc(value) + durationMs), 'UTC');
 }
 
 /** Returns `null` for a time that a daylight-saving change skips, and the earlier instant for a repeated one. */

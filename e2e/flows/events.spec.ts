@@ -109,3 +109,13 @@ test('acceptance 11: switching to Turkish changes labels and date formats at onc
   await expect(getButton(page, /^NİS 10 Nisan Yemeği Cum 19:00.*₺1\.250,50/)).toBeVisible();
   await expect.poll(async () => (await server.firestore.doc('members/defne').get()).get('locale')).toBe('tr');
 });
+
+test('typing a new start date moves the end with it', async ({ openApp }) => {
+  const page = await openApp('admin', { path: '/admin/event-form' });
+  const startDate = page.getByLabel(/^Starts.*date/);
+  for (const partialDate of ['', '0002-04-10', '0203-04-10', '2037-04-10']) await startDate.fill(partialDate);
+  await page.getByLabel(/^Starts.*time/).fill('22:30');
+
+  await expect(page.getByLabel(/^Ends.*date/)).toHaveValue('2037-04-11');
+  await expect(page.getByLabel(/^Ends.*time/)).toHaveValue('01:30');
+});

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { colors } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { LANGUAGE_TAGS } from '@domain/locale';
-import { convertToLocalDateTime, type LocalDateTime } from '@domain/time/timeZones';
+import { convertToLocalDateTime, parseAsUtc, type LocalDateTime } from '@domain/time/timeZones';
 
 export interface DateTimeInputProps {
   label: string;
@@ -22,7 +22,7 @@ export function DateTimeInput({ label, mode, value, onChange }: DateTimeInputPro
   const { locale, formatDate } = useFormatters();
   const pickerProps = {
     mode,
-    value: new Date(`${value.date}T${value.time}:00Z`),
+    value: new Date(parseAsUtc(value)),
     timeZoneName: 'UTC',
     onValueChange: (_event: unknown, selection: Date): void =>
       onChange({ ...value, [mode]: convertToLocalDateTime(selection, 'UTC')[mode] }),

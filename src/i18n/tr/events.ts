@@ -23,7 +23,7 @@ export const events: Catalogue['events'] = {
   },
   admin: {
     title: 'Etkinlikler',
-    summary: 'Yayınla, bilet sat, girişi yönet',
+    summary: 'Yayımla, bilet sat, girişi yönet',
     filters: { upcoming: 'Yaklaşan', drafts: 'Taslaklar', past: 'Geçmiş' },
     seatsTaken: '{{taken, number}} / {{capacity, number}} yer dolu',
     empty: { upcoming: 'Planlanmış etkinlik yok', drafts: 'Taslak yok', past: 'Geçmiş etkinlik yok' },
@@ -57,8 +57,8 @@ export const events: Catalogue['events'] = {
     holdersNotice: 'Saati ya da mekânı değiştirirsen bilet sahiplerine otomatik olarak haber verilir.',
     saveDraft: 'Taslağı kaydet',
     saveChanges: 'Değişiklikleri kaydet',
-    publish: 'Yayınla',
-    savedAs: { draft: 'Taslaklara kaydedildi', published: 'Etkinlik yayınlandı' },
+    publish: 'Yayımla',
+    savedAs: { draft: 'Taslaklara kaydedildi', published: 'Etkinlik yayımlandı' },
   },
   refusals: {
     end_before_start: 'Bitiş, başlangıçtan sonra olmalı.',

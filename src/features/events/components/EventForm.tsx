@@ -17,6 +17,7 @@ import { saveEventContract } from '@domain/events/contracts';
 import type { ClubEvent } from '@domain/events/event';
 import { eventFormSchema, type EventFormValues } from '@domain/events/eventForm';
 
+import { useLinkedEnd } from '../core/useLinkedEnd';
 import { ScheduleFields, TicketFields, VenueFields } from './EventFormFields';
 
 /** Edits `event`, or creates one when it is absent. */
@@ -33,6 +34,7 @@ export function EventForm({
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
   const isPublished = event?.status === 'published';
   const { control } = form;
+  useLinkedEnd(form);
 
   const { runMutation, isPending, isDisabled, errorMessage } = useFormSubmit(
     form,

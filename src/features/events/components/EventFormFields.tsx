@@ -18,7 +18,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { formatCoordinates, parseCoordinates } from '@domain/events/coordinates';
 import type { EventFormOutput, EventFormValues } from '@domain/events/eventForm';
 import { CURRENCIES, parsePrice } from '@domain/money';
-import { COMMON_TIME_ZONES, formatTimeZoneCity } from '@domain/time/timeZoneNames';
+import { listTimeZoneOptions } from '@domain/time/timeZoneOptions';
 
 const CURRENCY_OPTIONS = CURRENCIES.map((currency) => ({ value: currency, label: currency }));
 
@@ -29,7 +29,7 @@ interface FieldsProps {
 export function ScheduleFields({ control }: FieldsProps): ReactNode {
   const { t } = useTranslation();
   const { locale, deviceTimeZone } = useFormatters();
-  const timeZones = new Set([deviceTimeZone, ...COMMON_TIME_ZONES, useWatch({ control, name: 'timeZone' })]);
+  const timeZone = useWatch({ control, name: 'timeZone' });
   return (
     <Section title={t('events.form.schedule')}>
       <FormDateTimeField control={control} name="start" label={t('events.form.start')} />
@@ -39,11 +39,7 @@ export function ScheduleFields({ control }: FieldsProps): ReactNode {
         name="timeZone"
         label={t('events.form.timeZone')}
         hint={t('events.form.timeZoneHint')}
-        options={[...timeZones].map((value) => ({
-          value,
-          label: formatTimeZoneCity(value, locale),
-          description: value,
-        }))}
+        options={listTimeZoneOptions(locale, [timeZone, deviceTimeZone])}
       />
     </Section>
   );
