@@ -53,7 +53,7 @@ function createWaitlistQuery(...filters: QueryFilter<WaitlistEntry>[]): QuerySpe
   return { collection: waitlistEntryCollection, filters, limit: JOB_PAGE_SIZE };
 }
 
-/** Can include an order that has just expired; see `isOrderPayable`. */
+/** Includes an expired order until the next run of `expireOrders`. */
 export function buildUnpaidOrdersQuery(memberId: string): QuerySpec<Order> {
   return { ...createOrderQuery(['memberId', '==', memberId], ['status', '==', 'created']), limit: PAGE_SIZE };
 }

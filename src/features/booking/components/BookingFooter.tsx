@@ -9,6 +9,7 @@ import { Badge } from '@/components/Badge';
 import { FooterBar } from '@/components/Bar';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
+import { MutationButton } from '@/components/MutationButton';
 import { Notice } from '@/components/Notice';
 import { useHeldTickets } from '@/features/tickets';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -17,11 +18,12 @@ import { openScreen, openTab } from '@/lib/routes/navigation';
 import { getAvailability } from '@domain/events/availability';
 import { isFreeEvent, type ClubEvent } from '@domain/events/event';
 import type { Order } from '@domain/ticketing/order';
-import { isOfferOpen } from '@domain/ticketing/waitlistEntry';
+import { isWaitlistOpen } from '@domain/ticketing/waitlistEntry';
 import type { Ticket } from '@domain/tickets/ticket';
 
-import { useCountdown, useUnpaidOrders, useWaitlistEntries } from '../core/pendingBookings';
+import { useUnpaidOrders, useWaitlistEntries } from '../core/pendingBookings';
 import { useCancelRsvp } from '../core/useCancelRsvp';
+import { useHoldText } from '../core/useHoldText';
 import { BookingBar, SeatRequestBar } from './BookingBar';
 import { JoinWaitlistButton, OfferActions, WaitingActions } from './WaitlistActions';
 
@@ -29,11 +31,7 @@ function UnpaidOrderActions({ event, order }: { event: ClubEvent; order: Order }
   const { t } = useTranslation();
   return (
     <>
-      <Notice
-        tone="warning"
-        icon={Clock}
-        message={t('booking.order.countdown', { time: useCountdown(order.expiresAt) })}
-      />
+      <Notice tone="warning" icon={Clock} message={useHoldText(order)} />
       <BookingBar
         event={event}
         label={t('booking.order.open')}
@@ -60,13 +58,7 @@ function HolderActions({
       <Row style={styles.holderRow}>
         <Badge label={t('events.going')} tone="success" icon={Check} />
         {canCancel && (
-          <Button
-            label={t('booking.cancelRsvp.action')}
-            variant="text"
-            isLoading={cancellation.isPending}
-            isDisabled={cancellation.isDisabled}
-            onPress={cancellation.runMutation}
-          />
+          <MutationButton mutation={cancellation} label={t('booking.cancelRsvp.action')} variant="text" />
         )}
         {canBuyMore && (
           <Button
@@ -95,12 +87,11 @@ function BookingActions({ event }: { event: ClubEvent }): ReactNode {
   const isEligible = useIsVip() || !event.vipOnly;
   const availability = getAvailability(event, now);
   const isAvailable = availability === 'available';
-  const isWaitlistOpen = event.startsAt > now;
 
+  if (order && event.status === 'published') return <UnpaidOrderActions event={event} order={order} />;
   if (availability === 'draft' || availability === 'cancelled' || availability === 'ended') {
     return <Notice tone="neutral" message={t(`booking.closed.${availability}`)} />;
   }
-  if (order) return <UnpaidOrderActions event={event} order={order} />;
   if (tickets.length > 0)
     return (
       <HolderActions
@@ -111,16 +102,15 @@ function BookingActions({ event }: { event: ClubEvent }): ReactNode {
     );
   if (!isEligible)
     return <BookingBar event={event} label={t('booking.upgrade')} onPress={() => openScreen('VipUpgrade')} />;
-  if (entry?.offerExpiresAt && isOfferOpen(entry, now))
-    return <OfferActions event={event} expiresAt={entry.offerExpiresAt} />;
-  if (entry?.status === 'waiting' && isWaitlistOpen) return <WaitingActions event={event} />;
+  if (entry?.offerExpiresAt) return <OfferActions event={event} expiresAt={entry.offerExpiresAt} />;
+  if (entry?.status === 'waiting') return <WaitingActions event={event} />;
   return (
     <>
       {availability === 'reserved' && (
         <Notice tone="warning" icon={Clock} message={t('refusals.seats_reserved')} />
       )}
       <SeatRequestBar event={event} isBlocked={!isAvailable} />
-      {!isAvailable && isWaitlistOpen && <JoinWaitlistButton eventId={event.id} />}
+      {!isAvailable && isWaitlistOpen(event, now) && <JoinWaitlistButton eventId={event.id} />}
     </>
   );
 }

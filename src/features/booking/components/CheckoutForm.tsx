@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card, Divider } from '@/components/Card';
+import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
 import { IconButton } from '@/components/IconButton';
 import { layoutStyles, Row } from '@/components/Layout';
@@ -17,6 +18,7 @@ import { Hint, Notice } from '@/components/Notice';
 import { ScrollContent, StackScreen } from '@/components/Screen';
 import { EventSummary } from '@/features/events';
 import { useHeldTickets } from '@/features/tickets';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useMutation } from '@/hooks/useMutation';
 import { callFunction } from '@/lib/backend/callFunction';
@@ -44,7 +46,9 @@ export function CheckoutForm({ event }: { event: ClubEvent }): ReactNode {
 
   // Only the same order, retried after a lost response, may reuse its request id.
   const requestIdsRef = useRef<Record<string, string>>({});
-  const { runMutation, isPending, isDisabled, errorMessage } = useMutation(async () => {
+  const releaseGuard = useDiscardGuard(guestNames.some((name) => name.trim() !== ''));
+
+  const mutation = useMutation(async () => {
     const input = {
       eventId: event.id,
       quantity,
@@ -58,6 +62,7 @@ export function CheckoutForm({ event }: { event: ClubEvent }): ReactNode {
         throw error;
       },
     );
+    releaseGuard();
     replaceScreen('Order', { orderId, step: 'payment' });
   });
 
@@ -65,23 +70,17 @@ export function CheckoutForm({ event }: { event: ClubEvent }): ReactNode {
     <StackScreen
       title={t('booking.checkout.title')}
       footer={
-        <>
-          <Notice message={errorMessage} />
-          {unpaidOrder && !isPending ? (
+        unpaidOrder && !mutation.isPending ? (
+          <>
+            <Notice tone="warning" message={t('refusals.unpaid_order_exists')} />
             <Button
               label={t('booking.order.open')}
               onPress={() => replaceScreen('Order', { orderId: unpaidOrder.id })}
             />
-          ) : (
-            <Button
-              label={t('booking.checkout.submit')}
-              icon={Lock}
-              isLoading={isPending}
-              isDisabled={isDisabled}
-              onPress={runMutation}
-            />
-          )}
-        </>
+          </>
+        ) : (
+          <SubmitButton mutation={mutation} label={t('booking.checkout.submit')} icon={Lock} />
+        )
       }
     >
       <ScrollContent>

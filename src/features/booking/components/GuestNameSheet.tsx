@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/form/FormFields';
-import { Notice } from '@/components/Notice';
-import { Sheet } from '@/components/Sheet';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { FormSheet } from '@/components/FormSheet';
 import { useFormSubmit, useZodForm } from '@/hooks/useZodForm';
 import { callFunction } from '@/lib/backend/callFunction';
 import { closeSheets } from '@/lib/overlays/sheets';
@@ -14,22 +13,25 @@ import type { Ticket } from '@domain/tickets/ticket';
 export function GuestNameSheet({ ticket, onClose }: { ticket: Ticket; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const form = useZodForm(renameGuestContract.input, { ticketId: ticket.id, holderName: ticket.holderName });
-  const { runMutation, isPending, isDisabled, errorMessage } = useFormSubmit(form, async (input) => {
+  const mutation = useFormSubmit(form, async (input) => {
     await callFunction(renameGuestContract, input);
     closeSheets();
   });
   return (
-    <Sheet title={t('booking.guestName.edit')} onClose={onClose}>
+    <FormSheet
+      hasUnsavedText={form.formState.isDirty && !mutation.isPending}
+      title={t('booking.guestName.edit')}
+      onClose={onClose}
+    >
       <FormTextField
         control={form.control}
         name="holderName"
         label={t('booking.guestName.label')}
         autoCapitalize="words"
         autoFocus
-        onSubmitEditing={() => runMutation()}
+        onSubmitEditing={() => mutation.runMutation()}
       />
-      <Notice message={errorMessage} />
-      <Button label={t('common.save')} isLoading={isPending} isDisabled={isDisabled} onPress={runMutation} />
-    </Sheet>
+      <SubmitButton mutation={mutation} label={t('common.save')} />
+    </FormSheet>
   );
 }

@@ -9,6 +9,7 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { layoutStyles, Row } from '@/components/Layout';
+import { MutationButton } from '@/components/MutationButton';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useMutation } from '@/hooks/useMutation';
 import { callFunction } from '@/lib/backend/callFunction';
@@ -17,11 +18,11 @@ import { openTab, replaceScreen } from '@/lib/routes/navigation';
 import { cancelOrderContract } from '@domain/ticketing/contracts';
 import type { Order } from '@domain/ticketing/order';
 
-import { useCountdown } from '../core/pendingBookings';
+import { useHoldText } from '../core/useHoldText';
 
 export function PendingOrderStatus({ order, onResume }: { order: Order; onResume: () => void }): ReactNode {
   const { t } = useTranslation();
-  const time = useCountdown(order.expiresAt);
+  const holdText = useHoldText(order);
   const cancellation = useMutation(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('booking.order.cancel.title'),
@@ -40,20 +41,14 @@ export function PendingOrderStatus({ order, onResume }: { order: Order; onResume
       message={t('booking.order.pending.message')}
     >
       <Row style={layoutStyles.centered}>
-        <Badge tone="warning" label={t('booking.order.countdown', { time })} />
+        <Badge tone="warning" label={holdText} />
       </Row>
       <Button
         label={t('booking.order.resume')}
         isDisabled={cancellation.isDisabled || order.checkoutUrl === null}
         onPress={onResume}
       />
-      <Button
-        label={t('booking.order.cancel.action')}
-        variant="text"
-        isLoading={cancellation.isPending}
-        isDisabled={cancellation.isDisabled}
-        onPress={cancellation.runMutation}
-      />
+      <MutationButton mutation={cancellation} label={t('booking.order.cancel.action')} variant="text" />
     </EmptyState>
   );
 }

@@ -11,7 +11,8 @@ import { openScreen } from '@/lib/routes/navigation';
 import { eventCollection } from '@domain/events/event';
 import type { Order } from '@domain/ticketing/order';
 
-import { useCountdown, useUnpaidOrders, useWaitlistEntries } from '../core/pendingBookings';
+import { useUnpaidOrders, useWaitlistEntries } from '../core/pendingBookings';
+import { useHoldText } from '../core/useHoldText';
 
 function EventRow({ eventId, ...rowProps }: { eventId: string } & Omit<ListRowProps, 'title'>): ReactNode {
   const { t } = useTranslation();
@@ -20,14 +21,12 @@ function EventRow({ eventId, ...rowProps }: { eventId: string } & Omit<ListRowPr
 }
 
 function UnpaidOrderRow({ order }: { order: Order }): ReactNode {
-  const { t } = useTranslation();
-  const subtitle = t('booking.order.countdown', { time: useCountdown(order.expiresAt) });
   return (
     <EventRow
       eventId={order.eventId}
       icon={Clock}
       tone="warning"
-      subtitle={subtitle}
+      subtitle={useHoldText(order)}
       onPress={() => openScreen('Order', { orderId: order.id })}
     />
   );

@@ -3,7 +3,7 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
+import { MutationButton } from '@/components/MutationButton';
 import { Notice } from '@/components/Notice';
 import { useCallableQuery } from '@/hooks/useCallableQuery';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -28,7 +28,7 @@ function LeaveWaitlistButton({
 }): ReactNode {
   const { t } = useTranslation();
   const label = t(`booking.waitlist.${reason}.action`);
-  const { runMutation, isPending, isDisabled } = useMutation(async () => {
+  const mutation = useMutation(async () => {
     const request = {
       title: t(`booking.waitlist.${reason}.title`),
       message: t(`booking.waitlist.${reason}.message`),
@@ -37,30 +37,18 @@ function LeaveWaitlistButton({
     };
     if (await requestConfirmation(request)) await callFunction(leaveWaitlistContract, { eventId });
   });
-  return (
-    <Button
-      label={label}
-      variant="text"
-      isLoading={isPending}
-      isDisabled={isDisabled}
-      onPress={runMutation}
-    />
-  );
+  return <MutationButton mutation={mutation} label={label} variant="text" />;
 }
 
 export function JoinWaitlistButton({ eventId }: { eventId: string }): ReactNode {
   const { t } = useTranslation();
-  const { runMutation, isPending, isDisabled } = useMutation(() =>
-    callFunction(joinWaitlistContract, { eventId }),
-  );
+  const mutation = useMutation(() => callFunction(joinWaitlistContract, { eventId }));
   return (
-    <Button
+    <MutationButton
+      mutation={mutation}
       label={t('booking.waitlist.join')}
       icon={Hourglass}
       variant="secondary"
-      isLoading={isPending}
-      isDisabled={isDisabled}
-      onPress={runMutation}
     />
   );
 }

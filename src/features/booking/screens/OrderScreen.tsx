@@ -2,20 +2,18 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DocumentLoader } from '@/components/DocumentLoader';
 import { IconButton } from '@/components/IconButton';
-import { LoadPlaceholder } from '@/components/LoadPlaceholder';
 import { Notice } from '@/components/Notice';
 import { ScrollContent, StackScreen } from '@/components/Screen';
 import { EventSummary } from '@/features/events';
 import { useCachedDocument } from '@/hooks/useCachedDocument';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { showToast } from '@/lib/overlays/toast';
 import type { ScreenProps } from '@/lib/routes';
 import { getServices } from '@/lib/services';
 import { PaymentPage } from '@/platform/PaymentPage';
 import { eventCollection } from '@domain/events/event';
-import { buildCheckoutReturnUrl, isOrderPayable, orderCollection } from '@domain/ticketing/order';
-import { SECOND_MS } from '@domain/time/durations';
+import { buildCheckoutReturnUrl, orderCollection, type Order } from '@domain/ticketing/order';
 
 import { PendingOrderStatus, SettledOrderStatus } from '../components/OrderStatus';
 
@@ -25,15 +23,13 @@ function OrderedEvent({ eventId }: { eventId: string }): ReactNode {
 }
 
 /** The live order document decides what is shown; the processor's redirect only closes its page. */
-export function OrderScreen({ params }: ScreenProps<'Order'>): ReactNode {
+function OrderDetail({ order, startsOnPayment }: { order: Order; startsOnPayment: boolean }): ReactNode {
   const { t } = useTranslation();
-  const now = useCurrentTime(SECOND_MS);
-  const result = useCachedDocument(orderCollection, params.orderId);
-  const [isPaying, setIsPaying] = useState(params.step === 'payment');
+  const [isPaying, setIsPaying] = useState(startsOnPayment);
   const closePaymentPage = (): void => setIsPaying(false);
-  const order = result.value;
+  const isUnpaid = order.status === 'created';
 
-  if (isPaying && order?.checkoutUrl && isOrderPayable(order, now)) {
+  if (isPaying && isUnpaid && order.checkoutUrl !== null) {
     return (
       <StackScreen
         title={t('booking.order.paymentTitle')}
@@ -48,6 +44,7 @@ export function OrderScreen({ params }: ScreenProps<'Order'>): ReactNode {
             closePaymentPage();
             showToast(t('booking.order.pageError'), 'error');
           }}
+          onAppLinkError={() => showToast(t('booking.order.appLinkError'), 'error')}
         />
       </StackScreen>
     );
@@ -55,16 +52,28 @@ export function OrderScreen({ params }: ScreenProps<'Order'>): ReactNode {
   return (
     <StackScreen title={t('booking.order.title')}>
       <ScrollContent>
-        <LoadPlaceholder state={result} cardCount={2} />
-        {order === null && <Notice message={t('refusals.order_not_found')} />}
-        {order && <OrderedEvent eventId={order.eventId} />}
-        {order &&
-          (isOrderPayable(order, now) ? (
-            <PendingOrderStatus order={order} onResume={() => setIsPaying(true)} />
-          ) : (
-            <SettledOrderStatus order={order} />
-          ))}
+        <OrderedEvent eventId={order.eventId} />
+        {isUnpaid ? (
+          <PendingOrderStatus order={order} onResume={() => setIsPaying(true)} />
+        ) : (
+          <SettledOrderStatus order={order} />
+        )}
       </ScrollContent>
     </StackScreen>
+  );
+}
+
+export function OrderScreen({ params }: ScreenProps<'Order'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <DocumentLoader
+      collection={orderCollection}
+      documentId={params.orderId}
+      title={t('booking.order.title')}
+      cardCount={2}
+      notFoundState={<Notice message={t('refusals.order_not_found')} />}
+    >
+      {(order) => <OrderDetail order={order} startsOnPayment={params.step === 'payment'} />}
+    </DocumentLoader>
   );
 }

@@ -12,13 +12,15 @@ import { showToast } from '@/lib/overlays/toast';
 import type { ScreenProps } from '@/lib/routes';
 import { openTab } from '@/lib/routes/navigation';
 import type { Profile } from '@domain/members/member';
+import { formatMemberNumber } from '@domain/members/memberNumber';
 import { transferTicketContract } from '@domain/ticketing/contracts';
 
 export function TransferTicketScreen({ params }: ScreenProps<'TransferTicket'>): ReactNode {
   const { t } = useTranslation();
   const { runMutation, isDisabled } = useMutation(async ({ id, firstName: name }: Profile) => {
+    const memberNumber = t('common.memberNumber', { number: formatMemberNumber(id) });
     const isConfirmed = await requestConfirmation({
-      title: t('booking.transfer.confirmTitle', { name }),
+      title: t('booking.transfer.confirmTitle', { name, memberNumber }),
       message: t('booking.transfer.confirmMessage'),
       confirmLabel: t('booking.transfer.confirm'),
     });
