@@ -15,23 +15,28 @@ const pageStyle: CSSProperties = {
   scrollSnapStop: 'always',
 };
 
+function getScrolledIndex({ scrollLeft, clientWidth }: HTMLDivElement): number {
+  return Math.round(scrollLeft / clientWidth);
+}
+
 export function Pager({ pages, pageIndex, onPageChange }: PagerProps): ReactNode {
   const trackRef = useRef<HTMLDivElement>(null);
-  const scrolledIndexRef = useRef(0);
+  const pagesKey = pages.map(({ key }) => key).join();
+
   useLayoutEffect(() => {
     const track = trackRef.current;
-    if (track !== null && scrolledIndexRef.current !== pageIndex)
+    if (track !== null && getScrolledIndex(track) !== pageIndex)
       track.scrollLeft = pageIndex * track.clientWidth;
-  }, [pageIndex]);
+  }, [pageIndex, pagesKey]);
 
-  function handleScroll({ scrollLeft, clientWidth }: HTMLDivElement): void {
-    if (clientWidth === 0) return;
-    scrolledIndexRef.current = Math.round(scrollLeft / clientWidth);
-    onPageChange(scrolledIndexRef.current);
+  function handleScroll(track: HTMLDivElement): void {
+    if (track.clientWidth > 0) onPageChange(getScrolledIndex(track));
   }
 
   return (
     <div
+      // A browser would otherwise snap back to the page that was in view before the change.
+      key={pagesKey}
       ref={trackRef}
       tabIndex={0}
       style={trackStyle}

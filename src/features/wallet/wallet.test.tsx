@@ -3,10 +3,11 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import * as Calendar from 'expo-calendar';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
+import PagerView from 'react-native-pager-view';
 
 import { createLauncher } from '@/createLauncher';
 import { lockPreference } from '@/features/lock';
-import { openScreen } from '@/lib/routes/navigation';
+import { openScreen, openTab } from '@/lib/routes/navigation';
 import { signOut } from '@/lib/session/sessionActions';
 import { buildEvent, buildMember, buildTicket } from '@dev/seed/factories';
 import { eventCollection, type ClubEvent } from '@domain/events/event';
@@ -38,6 +39,10 @@ jest.mock('expo-linking', () => ({
   canOpenURL: async (url: string) => url.startsWith('waze:'),
   openURL: jest.fn(async () => true),
   openSettings: jest.fn(),
+}));
+jest.mock('expo-local-authentication', () => ({
+  ...jest.requireActual('expo-local-authentication'),
+  authenticateAsync: async () => ({ success: false, error: 'user_cancel' }),
 }));
 
 async function openWallet(eventOverrides?: Partial<ClubEvent>) {
@@ -168,6 +173,48 @@ test('the calendar asks for write-only access, explains a denial, and adds the e
       },
     ],
   ]);
+});
+
+test('an unused ticket still shows its QR code when the device clock is past the event', async () => {
+  const { backend, event } = await openWallet();
+  await act(async () =>
+    backend.setDocuments(eventCollection, [buildEvent({ id: event.id, startsAt: new Date('2020-01-01') })]),
+  );
+  fireEvent.press((await screen.findAllByText('Not used'))[0]!);
+
+  expect(await screen.findByTestId('ticket-qr')).toBeOnTheScreen();
+  expect(screen.getByText('This event has ended.')).toBeOnTheScreen();
+
+  await act(async () => backend.setDocuments(eventCollection, [{ ...event, status: 'cancelled' }]));
+  expect(screen.getByText('Event cancelled')).toBeOnTheScreen();
+  expect(screen.queryByTestId('ticket-qr')).toBeNull();
+});
+
+test('the pager does not echo a swipe, and returns to an event each time it is requested', async () => {
+  const { event } = await openWallet();
+  await act(async () => openTab('Wallet', { eventId: event.id }));
+  const pager = screen.UNSAFE_getByType(PagerView);
+  const setPage = jest.spyOn(pager.instance, 'setPage').mockImplementation();
+
+  fireEvent(pager, 'pageSelected', { nativeEvent: { position: 1 } });
+  expect(screen.getByLabelText('2 of 2')).toBeOnTheScreen();
+  expect(setPage).not.toHaveBeenCalled();
+
+  await act(async () => openTab('Wallet', { eventId: event.id }));
+  expect(setPage.mock.calls).toEqual([[0]]);
+});
+
+test('the pager keeps its height when a ticket arrives', async () => {
+  const { backend, event, member } = await openWallet();
+  const page = screen.UNSAFE_getByType(PagerView).findAll(({ props }) => props.onLayout)[0]!;
+  fireEvent(page, 'layout', { nativeEvent: { layout: { height: 420 } } });
+
+  await act(async () =>
+    backend.setDocuments(ticketCollection, [buildTicket({ eventId: event.id, memberId: member.id })]),
+  );
+
+  expect(screen.getByLabelText('1 of 3')).toBeOnTheScreen();
+  expect(screen.UNSAFE_getByType(PagerView).props.style).toEqual({ height: 420 });
 });
 
 async function launchWithoutApp() {

@@ -15,11 +15,12 @@ export function HistoryRow({ item, now }: { item: WalletItem; now: Date }): Reac
   const { formatDate } = useFormatters();
   const { ticket, event } = item;
   const outcome = getTicketOutcome(item, now);
+  const date = formatDate(event.startsAt, 'dateWithYear', event.timeZone);
   return (
     <ListRow
       icon={TicketIcon}
       title={event.title}
-      subtitle={formatDate(event.startsAt, 'dateWithYear', event.timeZone)}
+      subtitle={ticket.isGuest ? `${date} · ${ticket.holderName || t('wallet.unnamedGuest')}` : date}
       trailing={<Badge label={t(`wallet.outcomes.${outcome}`)} tone={OUTCOME_TONES[outcome]} />}
       hasChevron={false}
       onPress={() => openScreen('TicketDetail', { ticketId: ticket.id })}

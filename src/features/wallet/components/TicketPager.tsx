@@ -9,6 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { layoutStyles, Row } from '@/components/Layout';
 import { colors, radii } from '@/constants/theme';
 import type { WalletItem } from '@/features/tickets';
+import type { TabParams } from '@/lib/routes';
 import type { RenderSlot } from '@/lib/routes/slots';
 import { Pager } from '@/platform/Pager';
 
@@ -21,21 +22,22 @@ const MAX_DOT_COUNT = 10;
 interface TicketPagerProps {
   cards: WalletItem[];
   now: Date;
-  /** The pager starts on this event's first ticket. */
-  initialEventId?: string;
+  /** Each new object moves the pager to its event's first ticket. */
+  params: TabParams['Wallet'];
   renderSlot: RenderSlot;
 }
 
-export function TicketPager({ cards, now, initialEventId, renderSlot }: TicketPagerProps): ReactNode {
+export function TicketPager({ cards, now, params, renderSlot }: TicketPagerProps): ReactNode {
   const { t } = useTranslation();
   // Selection by id keeps a card in view when another one arrives or leaves.
-  const [selectedId, setSelectedId] = useState<string>();
+  const [selection, setSelection] = useState<{ ticketId?: string; params?: TabParams['Wallet'] }>({});
+  const selectedId = selection.params === params ? selection.ticketId : undefined;
   const selectedCard =
     cards.find(({ ticket }) => ticket.id === selectedId) ??
-    cards.find(({ event }) => event.id === initialEventId) ??
+    cards.find(({ event }) => event.id === params?.eventId) ??
     cards[0];
   const pageIndex = selectedCard ? cards.indexOf(selectedCard) : 0;
-  const selectPage = (index: number): void => setSelectedId(cards[index]?.ticket.id);
+  const selectPage = (index: number): void => setSelection({ ticketId: cards[index]?.ticket.id, params });
   // The first frame draws only the card in view.
   const drawDistance = useDeferredValue(1, 0);
   const positionText = t('wallet.position', { position: pageIndex + 1, total: cards.length });
@@ -44,7 +46,6 @@ export function TicketPager({ cards, now, initialEventId, renderSlot }: TicketPa
   return (
     <View>
       <Pager
-        key={cards.map(({ ticket }) => ticket.id).join()}
         pageIndex={pageIndex}
         onPageChange={selectPage}
         pages={cards.map((item, index) => (

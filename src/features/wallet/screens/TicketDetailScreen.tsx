@@ -26,8 +26,10 @@ function TicketDetail({ item }: { item: WalletItem }): ReactNode {
   const { formatDate } = useFormatters();
   const now = useCurrentTime();
   const { ticket, event } = item;
-  // The door may ask for the code again at re-entry.
-  const showsQrCode = isUsable(item, now) || getTicketOutcome(item, now) === 'checkedIn';
+  const outcome = getTicketOutcome(item, now);
+  // An unused ticket always shows its code, because the device's clock may be wrong about the event's end.
+  // The door may ask for a used code again at re-entry.
+  const showsQrCode = outcome === 'unused' || outcome === 'checkedIn';
   useRaisedBrightness(showsQrCode);
   return (
     <>
@@ -37,6 +39,9 @@ function TicketDetail({ item }: { item: WalletItem }): ReactNode {
           icon={CircleCheck}
           message={t('wallet.checkedInAt', { time: formatDate(ticket.checkedInAt, 'time', event.timeZone) })}
         />
+      )}
+      {outcome === 'unused' && !isUsable(item, now) && (
+        <Notice tone="neutral" message={t('refusals.event_ended')} />
       )}
       {ticket.status === 'refunded' && <Notice tone="neutral" message={t('wallet.refundNotice')} />}
       <View style={styles.card}>

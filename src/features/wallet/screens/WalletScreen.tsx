@@ -38,15 +38,7 @@ export function WalletScreen({ params, renderSlot }: ScreenProps<'Wallet'>): Rea
   return (
     <TabScreen offlineDetail={t('wallet.offline')}>
       <ScrollView contentContainerStyle={styles.content}>
-        {cards.length > 0 && (
-          <TicketPager
-            key={params?.eventId}
-            cards={cards}
-            now={now}
-            initialEventId={params?.eventId}
-            renderSlot={renderSlot}
-          />
-        )}
+        {cards.length > 0 && <TicketPager cards={cards} now={now} params={params} renderSlot={renderSlot} />}
         <Column style={[layoutStyles.grow, styles.sections]}>
           {renderSlot('walletSections', {})}
           {wallet.status !== 'ready' && <LoadPlaceholder state={wallet} cardCount={1} coverHeight={340} />}
