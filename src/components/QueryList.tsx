@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/constants/theme';
 import type { QueryResult } from '@/hooks/useCachedQuery';
 import { useIsOffline } from '@/lib/connection';
+import { LIST_KEYBOARD_PROPS } from '@/platform/keyboard';
 
 import { Button } from './Button';
 import { Column } from './Layout';
@@ -35,6 +37,8 @@ export function QueryList<Item extends { id: string }>({
 }: QueryListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  // In a browser a covered screen has zero size, so its list is always at its end.
+  const isFocused = useIsFocused();
   const hasRefreshFailed = result.status === 'ready' && result.errorMessage !== null;
   const isLoadingMore = result.hasMore && result.items.length > 0 && !isOffline && !hasRefreshFailed;
   return (
@@ -58,11 +62,11 @@ export function QueryList<Item extends { id: string }>({
       ListFooterComponent={
         isLoadingMore ? <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} /> : null
       }
-      onEndReached={result.loadMore}
+      onEndReached={isFocused ? result.loadMore : undefined}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={UNANCHORED_POSITION}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+      {...LIST_KEYBOARD_PROPS}
       contentContainerStyle={styles.content}
     />
   );

@@ -5,6 +5,12 @@ import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyb
 /** Leaves room for the error text below the focused field. */
 const FOCUSED_FIELD_OFFSET = 56;
 
+/** Only iOS adjusts a list's insets, so on Android the keyboard must close to uncover the last rows. */
+export const LIST_KEYBOARD_PROPS = {
+  automaticallyAdjustKeyboardInsets: true,
+  keyboardDismissMode: 'on-drag',
+} satisfies ScrollViewProps;
+
 export interface KeyboardScrollViewProps extends ScrollViewProps {
   /** The space to keep between the focused field and the keyboard. */
   bottomOffset?: number;
