@@ -35,7 +35,12 @@ export function Badge({
 
 export function VipBadge(): ReactNode {
   const { t } = useTranslation();
-  return <Badge label={t('common.vip')} tone="gold" icon={Crown} />;
+  // The wrapper keeps its width beside a long name.
+  return (
+    <View>
+      <Badge label={t('common.vip')} tone="gold" icon={Crown} />
+    </View>
+  );
 }
 
 interface CountBadgeProps {

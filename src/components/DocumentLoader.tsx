@@ -15,6 +15,8 @@ interface DocumentLoaderProps<Model extends StoredDocument> extends SkeletonProp
   notFoundState: ReactNode;
   /** A document that fails this check is treated as missing. */
   isVisible?: (document: Model) => boolean;
+  /** Takes precedence over the result cache until the server answers. */
+  fallbackDocument?: Model;
   children: (document: Model) => ReactNode;
 }
 
@@ -25,11 +27,13 @@ export function DocumentLoader<Model extends StoredDocument>({
   title,
   notFoundState,
   isVisible = () => true,
+  fallbackDocument,
   children,
   ...skeletonProps
 }: DocumentLoaderProps<Model>): ReactNode {
   const result = useCachedDocument(collection, documentId);
-  if (result.value && isVisible(result.value)) return children(result.value);
+  const document = result.isLive ? result.value : (fallbackDocument ?? result.value);
+  if (document && isVisible(document)) return children(document);
   return (
     <StackScreen title={title}>
       <ScrollContent>

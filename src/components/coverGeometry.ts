@@ -1,7 +1,5 @@
 import { hashSeed } from '@domain/hash';
 
-export { hashSeed };
-
 export const COVER_WIDTH = 360;
 export const COVER_HEIGHT = 240;
 export const BLOSSOM_LAYER_COUNT = 4;
