@@ -61,11 +61,11 @@ test('acceptance 7: a group message sends a push to the other member, and tappin
   await expect(page.getByRole('tab', { name: 'Chat' })).toHaveAttribute('aria-selected', 'true');
 });
 
-test('a foreground push raises a banner that opens the thread, which then raises none', async ({
+test('with push, a message in the foreground raises one banner that opens the thread, which then raises none', async ({
   registeredPage: page,
   server,
 }) => {
-  const banner = page.getByTestId('push-banner');
+  const banner = page.getByTestId('notification-banner');
   await postMessage(server, MESSAGE);
   await banner.getByText(MESSAGE).click();
   await expectThread(page);
@@ -76,6 +76,14 @@ test('a foreground push raises a banner that opens the thread, which then raises
     .poll(async () => (await recordedPushes.get()).docs.map((push) => push.data().isDelivered))
     .toEqual([true, true]);
   expect(await banner.or(getNotification(page)).count()).toBe(0);
+});
+
+test('a message raises a banner without push permission', async ({ openApp, server }) => {
+  const page = await openApp('standard');
+  await expect(page.getByRole('tab', { name: 'Chat' })).toContainText('3');
+  await postMessage(server, MESSAGE);
+  await page.getByTestId('notification-banner').getByText(MESSAGE).click();
+  await expectThread(page);
 });
 
 test('a push sent while the app is closed opens the thread from a cold start', async ({
@@ -156,6 +164,7 @@ test('a push omits the message text once she has turned it off', async ({ regist
     ),
     page.getByRole('switch', { name: 'Show message text' }).click(),
   ]);
+  await toggleDevSwitch(page, 'Deliver as in the background');
   await postMessage(server, MESSAGE);
-  await expect(page.getByTestId('push-banner')).toHaveText('Gala table 4Elif: New message');
+  await expect(getNotification(page)).toContainText('Gala table 4Elif: New message');
 });

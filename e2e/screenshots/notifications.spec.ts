@@ -24,8 +24,8 @@ defineTour('push', async ({ openApp, captureScreen, server, text }) => {
   await selectTab(page, text.common.tabs.Events);
 
   await postMessage(server, 'The ferry leaves in ten minutes. I’m by the ticket machines.');
-  await page.getByTestId('push-banner').waitFor();
-  await captureScreen(page, 'push-banner');
+  await page.getByTestId('notification-banner').waitFor();
+  await captureScreen(page, 'notification-banner');
 
   await toggleDevSwitch(page, 'Deliver as in the background');
   await postMessage(server, 'Boarding now');

@@ -1,6 +1,7 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 
 import { ChatTabBadge } from '@/features/chat/components/ChatTabBadge';
+import { MessageNotifier } from '@/features/chat/components/MessageNotifier';
 import { OutboxSync } from '@/features/chat/components/OutboxSync';
 import { AddGroupMembersScreen } from '@/features/chat/screens/AddGroupMembersScreen';
 import { ConversationDetailsScreen } from '@/features/chat/screens/ConversationDetailsScreen';
@@ -39,7 +40,7 @@ export const chatModule: NavigationModule = {
       getComponent: () => AddGroupMembersScreen,
     },
   },
-  slots: { memberOverlays: [() => OutboxSync] },
+  slots: { memberOverlays: [() => OutboxSync, () => MessageNotifier] },
   destinations: {
     conversation({ conversationId }) {
       openTab('Chat');

@@ -1,6 +1,6 @@
 import { InboxButton } from '@/features/notifications/components/InboxButton';
+import { NotificationBanner } from '@/features/notifications/components/NotificationBanner';
 import { NotificationSettingsRow } from '@/features/notifications/components/NotificationSettingsRow';
-import { PushBanner } from '@/features/notifications/components/PushBanner';
 import { PushController } from '@/features/notifications/components/PushController';
 import { InboxScreen } from '@/features/notifications/screens/InboxScreen';
 import { NotificationSettingsScreen } from '@/features/notifications/screens/NotificationSettingsScreen';
@@ -20,7 +20,7 @@ export const notificationsModule: NavigationModule = {
   },
   slots: {
     appOverlays: [() => PushController],
-    memberOverlays: [() => PushBanner],
+    memberOverlays: [() => NotificationBanner],
     topBarActions: [() => InboxButton],
     preferenceRows: [() => NotificationSettingsRow],
   },

@@ -4,6 +4,7 @@ import { splitIntoChunks } from '@domain/arrays';
 import { messageKeySchema } from '@domain/chat/contracts';
 import { conversationCollection, createMessagePreview, type Conversation } from '@domain/chat/conversation';
 import { compareMessages, getMessageCollection, type Message } from '@domain/chat/message';
+import { composeMessageNotification } from '@domain/chat/notificationText';
 import { addUnreadMessage, getParticipantCollection, type Participant } from '@domain/chat/participant';
 import { profileCollection } from '@domain/members/member';
 import { blockCollection, getBlockId } from '@domain/moderation/block';
@@ -11,7 +12,6 @@ import { deliverNotification } from '@server/features/notifications';
 import type { Dependencies } from '@server/lib/dependencies';
 import { getReference, readDocumentsById } from '@server/lib/firestore';
 
-import { composePushText } from './composePushText';
 import { retainMessageImage } from './messageImages';
 
 /** Small parallel transactions, so that one member marking a thread read delays few others. */
@@ -99,6 +99,7 @@ export async function distributeMessage(
     recipientIds: recipientBatches.flat().flatMap(({ memberId, muted }) => (muted ? [] : [memberId])),
     category: 'chat',
     destination: { type: 'conversation', conversationId: conversation.id },
-    composeText: (locale, recipient) => composePushText({ ...documents, senderName }, locale, recipient),
+    composeText: (locale, recipient) =>
+      composeMessageNotification({ ...documents, senderName }, locale, recipient),
   });
 }

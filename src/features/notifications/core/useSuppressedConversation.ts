@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { runInBackground } from '@/lib/logging';
 
+import { isConversationFocused } from '../services/bannerActions';
 import { usePushService, usePushStore } from '../store/pushStore';
 
 /** While the calling screen is visible, the conversation raises no banner and its delivered pushes are dismissed. */
@@ -21,7 +22,7 @@ export function useSuppressedConversation(conversationId: string): void {
     }
     return () => {
       // The next thread can gain the focus before this one loses it.
-      if (usePushStore.getState().focusedConversationId === conversationId) {
+      if (isConversationFocused(conversationId)) {
         usePushStore.setState({ focusedConversationId: null });
       }
     };

@@ -41,16 +41,16 @@ export function NotificationSettingsScreen(): ReactNode {
     <StackScreen title={t('notifications.settings.title')}>
       <ScrollContent>
         <PushPermissionCard isPersistent />
-        {hasPush ? (
-          <Section title={t('notifications.settings.chat')}>
-            <RowGroup>
-              {renderSwitch('chatPush', Smartphone)}
-              {renderSwitch('showsMessageText', Eye)}
-            </RowGroup>
-          </Section>
-        ) : (
+        {!hasPush && (
           <Notice tone="accent" icon={BellOff} message={t('notifications.settings.pushUnavailable')} />
         )}
+        <Section title={t('notifications.settings.chat')}>
+          <RowGroup>
+            {renderSwitch('chatPush', Smartphone)}
+            {renderSwitch('showsMessageText', Eye)}
+          </RowGroup>
+        </Section>
+
         {(['events', 'raffles'] as const).map((category) => (
           <Section key={category} title={t(`notifications.settings.${category}`)}>
             <RowGroup>

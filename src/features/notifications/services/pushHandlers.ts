@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { z } from 'zod';
 
 import { runInBackground } from '@/lib/logging';
@@ -7,7 +8,7 @@ import { getMember, useSessionStore } from '@/lib/session/sessionStore';
 import { defineDeviceValue } from '@/lib/storage/storedValue';
 import type { PushData, PushPayload } from '@domain/notifications/push';
 
-import { usePushStore } from '../store/pushStore';
+import { showBanner } from './bannerActions';
 
 const MAX_HANDLED_TAP_COUNT = 100;
 
@@ -28,11 +29,9 @@ export function handleTap({ notificationId, data }: PushTap): void {
 }
 
 export function handleForegroundPush(payload: PushPayload): ForegroundPresentation {
-  const { recipientId, conversationId } = payload.data;
-  if (recipientId !== getMember()?.id) return 'none';
-  if (useSessionStore.getState().isLocked) return 'list';
-  if (conversationId === null || conversationId !== usePushStore.getState().focusedConversationId) {
-    usePushStore.setState({ banner: payload });
-  }
+  if (payload.data.recipientId !== getMember()?.id) return 'none';
+  if (useSessionStore.getState().isLocked || AppState.currentState !== 'active') return 'list';
+  // `MessageNotifier` raises the banner of a chat message, with or without a push.
+  if (payload.data.category !== 'chat') showBanner(payload);
   return 'none';
 }

@@ -12,20 +12,17 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { useSessionStore } from '@/lib/session/sessionStore';
 import type { PushPayload } from '@domain/notifications/push';
 
+import { hideBanner } from '../services/bannerActions';
 import { openPush } from '../services/pushHandlers';
 import { usePushStore } from '../store/pushStore';
 import { CategoryTile } from './CategoryTile';
 
 const BANNER_DURATION_MS = 8000;
 
-function hideBanner(): void {
-  usePushStore.setState({ banner: null });
-}
-
 function BannerCard({ payload }: { payload: PushPayload }): ReactNode {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  // A lock or a sign-out unmounts the card, and its push must not return afterwards.
+  // A lock or a sign-out unmounts the card, and its notification must not return afterwards.
   useEffect(() => hideBanner, []);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${payload.title}. ${payload.body}`);
@@ -39,7 +36,12 @@ function BannerCard({ payload }: { payload: PushPayload }): ReactNode {
   }
 
   return (
-    <Row testID="push-banner" role="status" gap="none" style={[styles.banner, { top: top + spacing.xs }]}>
+    <Row
+      testID="notification-banner"
+      role="status"
+      gap="none"
+      style={[styles.banner, { top: top + spacing.xs }]}
+    >
       <Touchable onPress={openBanner} style={styles.content}>
         <CategoryTile category={payload.data.category} />
         <View style={layoutStyles.fill}>
@@ -56,8 +58,8 @@ function BannerCard({ payload }: { payload: PushPayload }): ReactNode {
   );
 }
 
-/** Shows a push that arrives while the app is open. */
-export function PushBanner(): ReactNode {
+/** Shows a notification that arrives while the app is open. */
+export function NotificationBanner(): ReactNode {
   const payload = usePushStore((state) => state.banner);
   const isLocked = useSessionStore((state) => state.isLocked);
   return payload !== null && !isLocked && <BannerCard payload={payload} />;

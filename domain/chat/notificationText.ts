@@ -1,19 +1,20 @@
-import { createMessagePreview, type Conversation } from '@domain/chat/conversation';
-import type { Message } from '@domain/chat/message';
-import type { Locale, Localized } from '@domain/locale';
-import type { Member } from '@domain/members/member';
-import type { NotificationText } from '@domain/notifications/notification';
+import type { Locale, Localized } from '../locale';
+import type { Member } from '../members/member';
+import type { NotificationText } from '../notifications/notification';
+import { abbreviateText, type Conversation } from './conversation';
+import type { Message } from './message';
 
 const HIDDEN_TEXT_LABELS: Localized<string> = { en: 'New message', tr: 'Yeni mesaj' };
 const IMAGE_LABELS: Localized<string> = { en: 'Photo', tr: 'Fotoğraf' };
 
-export function composePushText(
+/** The text of a message's push and of its in-app banner. */
+export function composeMessageNotification(
   { conversation, message, senderName }: { conversation: Conversation; message: Message; senderName: string },
   locale: Locale,
   recipient: Member,
 ): NotificationText {
   const summary = recipient.notificationSettings.showsMessageText
-    ? createMessagePreview(message).text || IMAGE_LABELS[locale]
+    ? abbreviateText(message.body) || IMAGE_LABELS[locale]
     : HIDDEN_TEXT_LABELS[locale];
   return conversation.name === null
     ? { title: senderName, body: summary }
