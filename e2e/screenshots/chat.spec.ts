@@ -53,12 +53,15 @@ defineTour('chat groups', async ({ openApp, captureScreen, text: { chat, common 
   await getButton(page, /Amara/).click();
   await getText(page, chat.thread.newMessages).waitFor();
   await captureScreen(page, 'chat-private-thread');
+  await getField(page, chat.composer.label).fill('Tuesday is difficult for me');
   await getButton(page, chat.details.title.private).click();
   await captureScreen(page, 'chat-private-details');
   await callAs('standard', blockMemberContract, { memberId: 'amara-okafor' });
   await getButton(page, common.back).click();
   await getText(page, chat.thread.blocked).waitFor();
   await captureScreen(page, 'chat-thread-blocked');
+  await getText(page, 'Tuesday is difficult').click();
+  await captureScreen(page, 'chat-draft-options');
 });
 
 defineTour('first conversation', async ({ openApp, captureScreen, text: { chat } }) => {

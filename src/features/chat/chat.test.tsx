@@ -3,6 +3,8 @@ import { Linking } from 'react-native';
 
 import { RefusalError } from '@/lib/errors';
 import { openDestination } from '@/lib/routes/pendingDestination';
+import { getMember } from '@/lib/session/sessionStore';
+import { discardPickedImage } from '@/platform/imageFiles';
 import { copyText } from '@/platform/sharing';
 import { createFakeMediaStore } from '@dev/app/media/fakeMediaStore';
 import { buildConversation, buildMessage, buildMessageSequence } from '@dev/seed/chatFactories';
@@ -17,8 +19,10 @@ import { getMessageCollection } from '@domain/chat/message';
 import { addUnreadMessage, createParticipant, getParticipantCollection } from '@domain/chat/participant';
 import { MESSAGE_PAGE_SIZE } from '@domain/chat/queries';
 import { eventCollection } from '@domain/events/event';
-import { createProfile, profileCollection } from '@domain/members/member';
+import { createProfile, memberCollection, profileCollection } from '@domain/members/member';
 import { blockCollection } from '@domain/moderation/block';
+import { notificationSettingsSchema } from '@domain/notifications/settings';
+import { addMilliseconds } from '@domain/time/durations';
 import { setAppState, setNetworkConnected } from '@test/native/device';
 import { createFirebaseError } from '@test/native/FakeBackend';
 import { createBackend, renderApp, restartApp } from '@test/native/renderApp';
@@ -165,6 +169,97 @@ test('keeps the text of a refused message after her removal from the group', asy
   await pressButton('Copy text');
   expect(copyText).toHaveBeenCalledWith('A long reply');
   warn.mockRestore();
+});
+
+test('keeps a draft within reach in a read-only group and after her removal', async () => {
+  const backend = createChatBackend();
+  await renderApp(backend);
+  await openThread();
+  fireEvent.changeText(screen.getByLabelText('Message'), 'A long reply');
+  await pressButton('Add a photo');
+  act(() =>
+    backend.setDocuments(conversationCollection, [
+      buildConversation({ id: conversationId, participantIds: ['defne'] }),
+    ]),
+  );
+  await pressButton(/A long reply/);
+  await pressButton('Copy text');
+  expect(copyText).toHaveBeenCalledWith('A long reply');
+
+  act(() => backend.deleteDocument(conversationCollection, conversationId));
+  await pressButton('See your conversations');
+  await pressButton(/A long reply/);
+  await pressButton('Discard message');
+  await screen.findByText('Discard this message?');
+  await pressButton('Discard message');
+  expect(screen.queryByText(/A long reply/)).toBeNull();
+  expect(discardPickedImage).toHaveBeenCalledWith(mockPickedImage);
+});
+
+describe('without push, a new message', () => {
+  const findBanner = () => screen.queryByTestId('notification-banner');
+
+  async function launchApp() {
+    const backend = createChatBackend();
+    await renderApp(backend);
+    await within(await screen.findByRole('tab', { name: /Chat/ })).findByText('1');
+    let messageCount = 0;
+    async function receiveMessage({
+      muted = false,
+      createdAt = addMilliseconds(new Date(), ++messageCount),
+    } = {}) {
+      const message = { ...buildIncomingMessage('On my way'), createdAt };
+      const participant = { ...createParticipant(conversationId, 'defne', new Date(0)), muted };
+      await act(async () => {
+        backend.setDocuments(messageCollection, [message]);
+        backend.setDocuments(getParticipantCollection(conversationId), [
+          addUnreadMessage(participant, message),
+        ]);
+      });
+    }
+    return { backend, receiveMessage };
+  }
+
+  test('raises a banner that opens its thread, which then raises none', async () => {
+    const { receiveMessage } = await launchApp();
+    expect(findBanner()).toBeNull();
+    await receiveMessage();
+    await pressButton(/Elif: On my way/);
+    await screen.findByLabelText('Group details');
+    await receiveMessage();
+    expect(findBanner()).toBeNull();
+
+    await pressButton('Back');
+    expect(findBanner()).toBeNull();
+    await receiveMessage();
+    expect(findBanner()).toBeOnTheScreen();
+  });
+
+  test('raises no banner when it arrived in the background or its thread is muted', async () => {
+    const { receiveMessage } = await launchApp();
+    await setAppState('background');
+    const createdAt = new Date();
+    await setAppState('active');
+    await receiveMessage({ createdAt });
+    await receiveMessage({ muted: true });
+    expect(findBanner()).toBeNull();
+  });
+
+  test('follows her notification settings', async () => {
+    const { backend, receiveMessage } = await launchApp();
+    const saveSettings = (settings) =>
+      act(async () =>
+        backend.setDocuments(memberCollection, [
+          { ...getMember(), notificationSettings: notificationSettingsSchema.parse(settings) },
+        ]),
+      );
+    await saveSettings({ chatPush: false });
+    await receiveMessage();
+    expect(findBanner()).toBeNull();
+    await saveSettings({ showsMessageText: false });
+    await receiveMessage();
+    expect(findBanner()).toHaveTextContent('Sunday walkersElif: New message');
+  });
 });
 
 test('counts characters near the limit, and sends neither an empty nor an oversized message', async () => {

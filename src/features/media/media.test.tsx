@@ -7,9 +7,11 @@ import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { clearMediaCache } from '@/hooks/useMediaSource';
 import { useFormSubmit, useZodForm } from '@/hooks/useZodForm';
+import { pickedImageSchema } from '@/lib/services/mediaStore';
 import { signOut } from '@/lib/session/sessionActions';
 import { useSessionStore } from '@/lib/session/sessionStore';
 import { isSystemPromptActive } from '@/lib/systemPrompt';
+import { discardPickedImage } from '@/platform/imageFiles';
 import { buildEvent, buildMember } from '@dev/seed/factories';
 import { eventCollection } from '@domain/events/event';
 import { mediaUrlSchema } from '@domain/fields';
@@ -18,7 +20,7 @@ import { setNetworkConnected } from '@test/native/device';
 import { createFirebaseError } from '@test/native/FakeBackend';
 import { createBackend, renderApp, restartApp, TEST_SETTINGS } from '@test/native/renderApp';
 
-import { discardPickedImage, FormImageField, ImageViewer, pickedImageSchema, pickImage } from '.';
+import { FormImageField, ImageViewer, pickImage } from '.';
 
 const mockOriginal = { width: 4000, height: 3000, bytesPerPixel: 0.001 };
 

@@ -71,6 +71,8 @@ export const chat = {
   unsent: {
     waiting: 'It’s saved on this device and will be sent as soon as there’s a connection.',
     refused: 'This message couldn’t be delivered. It stays on this device until you discard it.',
+    readOnly:
+      'You can’t write in this conversation now. The draft stays on this device until you discard it.',
     discard: 'Discard message',
     discardTitle: 'Discard this message?',
     discardMessage: 'It will be removed from this device and won’t be sent.',

@@ -73,6 +73,7 @@ export const chat: Catalogue['chat'] = {
   unsent: {
     waiting: 'Bu cihazda kayıtlı; bağlantı gelir gelmez gönderilecek.',
     refused: 'Bu mesaj iletilemedi. Sen silene kadar bu cihazda kalır.',
+    readOnly: 'Şu anda bu sohbete yazamıyorsun. Taslağın sen silene kadar bu cihazda kalır.',
     discard: 'Göndermeden sil',
     discardTitle: 'Mesaj gönderilmeden silinsin mi?',
     discardMessage: 'Bu cihazdan kaldırılacak ve gönderilmeyecek.',

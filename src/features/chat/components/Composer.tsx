@@ -13,7 +13,7 @@ import { MediaImage } from '@/components/MediaImage';
 import { Notice } from '@/components/Notice';
 import { Touchable } from '@/components/Touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
-import { discardPickedImage, pickImage, type PickedImage } from '@/features/media';
+import { pickImage } from '@/features/media';
 import { useMutation } from '@/hooks/useMutation';
 import { runInBackground } from '@/lib/logging';
 import { useMember } from '@/lib/session/sessionStore';
@@ -21,7 +21,7 @@ import { useStoredValue } from '@/lib/storage/storedValue';
 import { MAX_MESSAGE_LENGTH } from '@domain/chat/message';
 
 import { sendDraft } from '../services/outboxActions';
-import { getDraftImage, getDraftText } from '../store/drafts';
+import { replaceDraftImage, saveDraftText, useDraft } from '../store/drafts';
 import { MAX_OUTBOX_SIZE, outboxEntries } from '../store/outboxStore';
 import { ComposerInput } from './ComposerInput';
 
@@ -36,30 +36,18 @@ export function Composer({
 }): ReactNode {
   const { t } = useTranslation();
   const memberId = useMember().id;
-  const draftText = getDraftText(conversationId);
-  const draftImage = getDraftImage(conversationId);
-  const text = useStoredValue(draftText);
-  const pickedImage = useStoredValue(draftImage);
+  const { text, image: pickedImage } = useDraft(conversationId);
   const isOutboxFull = useStoredValue(outboxEntries).length >= MAX_OUTBOX_SIZE;
   const { length } = text.trim();
   const isTooLong = length > MAX_MESSAGE_LENGTH;
 
-  async function replaceImage(image: PickedImage | null): Promise<void> {
-    const previousImage = draftImage.getValue();
-    await (image === null ? draftImage.removeValue() : draftImage.setValue(image));
-    if (previousImage !== null) discardPickedImage(previousImage);
-  }
   const imageSelection = useMutation(
     async () => {
       const image = await pickImage('chat');
-      if (image !== null) await replaceImage(image);
+      if (image !== null) await replaceDraftImage(conversationId, image);
     },
     { allowsOffline: true },
   );
-
-  function saveText(value: string): void {
-    runInBackground('Saving the draft', value === '' ? draftText.removeValue() : draftText.setValue(value));
-  }
 
   function sendMessage(): void {
     runInBackground('Queueing the message', sendDraft(memberId, conversationId));
@@ -80,7 +68,9 @@ export function Composer({
           <IconButton
             icon={X}
             label={t('chat.composer.removePhoto')}
-            onPress={() => runInBackground('Removing the draft image', replaceImage(null))}
+            onPress={() =>
+              runInBackground('Removing the draft image', replaceDraftImage(conversationId, null))
+            }
           />
         </Row>
       )}
@@ -108,7 +98,10 @@ export function Composer({
             <Icon icon={Plus} size={22} color="onAccent" />
           </View>
         </Touchable>
-        <ComposerInput value={text} onChangeText={saveText} />
+        <ComposerInput
+          value={text}
+          onChangeText={(value) => runInBackground('Saving the draft', saveDraftText(conversationId, value))}
+        />
         <IconButton
           icon={Send}
           label={t('chat.composer.send')}

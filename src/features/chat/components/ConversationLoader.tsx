@@ -9,6 +9,7 @@ import { openTab } from '@/lib/routes/navigation';
 import { useMember } from '@/lib/session/sessionStore';
 import { conversationCollection, type Conversation } from '@domain/chat/conversation';
 
+import { DraftRows } from './DraftRows';
 import { RefusedMessageRows } from './RefusedMessageRows';
 
 interface ConversationLoaderProps {
@@ -40,6 +41,7 @@ export function ConversationLoader({ conversationId, children }: ConversationLoa
             />
           </EmptyState>
           <RefusedMessageRows isConversationIncluded={(id) => id === conversationId} />
+          <DraftRows isConversationIncluded={(id) => id === conversationId} />
         </>
       }
     >

@@ -10,7 +10,7 @@ import { useStoredValue } from '@/lib/storage/storedValue';
 import type { Conversation } from '@domain/chat/conversation';
 
 import { useMemberIdentity } from '../core/useIdentity';
-import { getDraftText } from '../store/drafts';
+import { useDraft } from '../store/drafts';
 import { outboxEntries } from '../store/outboxStore';
 
 interface PreviewContent {
@@ -26,7 +26,8 @@ function usePreviewContent(
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isOwnMessage = useMember().id === lastMessage?.senderId;
-  const draftText = useStoredValue(getDraftText(id)).trim();
+  const draft = useDraft(id);
+  const draftText = draft.text.trim() || (draft.image === null ? '' : t('chat.photo'));
   const outboxEntry = useStoredValue(outboxEntries).findLast(({ conversationId }) => conversationId === id);
   const namedSenderId = kind === 'group' && !isOwnMessage ? (lastMessage?.senderId ?? null) : null;
   const sender = useMemberIdentity(namedSenderId);

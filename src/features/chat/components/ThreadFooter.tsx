@@ -8,43 +8,51 @@ import { Button } from '@/components/Button';
 import { Column } from '@/components/Layout';
 import { Hint } from '@/components/Notice';
 import { colors, spacing } from '@/constants/theme';
-import { useBlockedMemberIds } from '@/features/moderation';
 import { isReadOnly, type Conversation } from '@domain/chat/conversation';
 
-import { useConversationIdentity } from '../core/useIdentity';
 import { Composer } from './Composer';
+import { DraftRows } from './DraftRows';
 
 interface ThreadFooterProps {
   conversation: Conversation;
+  /** The other member of a private conversation, if she is blocked. */
+  blockedPeerId: string | null;
   onSend: () => void;
   onOpenMember: (memberId: string) => void;
 }
 
 /** The composer, or the reason why she cannot write. */
-export function ThreadFooter({ conversation, onSend, onOpenMember }: ThreadFooterProps): ReactNode {
+export function ThreadFooter({
+  conversation,
+  blockedPeerId,
+  onSend,
+  onOpenMember,
+}: ThreadFooterProps): ReactNode {
   const { t } = useTranslation();
-  const { peerId } = useConversationIdentity(conversation);
-  const blockedMemberIds = useBlockedMemberIds();
-
-  function renderContent(): ReactNode {
-    if (peerId !== null && blockedMemberIds.has(peerId)) {
-      return (
+  if (blockedPeerId === null && !isReadOnly(conversation)) {
+    return (
+      <Column style={styles.footer}>
+        <Composer conversationId={conversation.id} onSend={onSend} />
+      </Column>
+    );
+  }
+  return (
+    <Column style={styles.footer}>
+      <DraftRows isConversationIncluded={(id) => id === conversation.id} />
+      {blockedPeerId === null ? (
+        <Hint icon={Lock} message={t(`chat.thread.readOnly.${conversation.kind}`)} />
+      ) : (
         <>
           <Hint icon={Ban} message={t('chat.thread.blocked')} />
           <Button
             label={t('chat.thread.manageBlock')}
             variant="secondary"
-            onPress={() => onOpenMember(peerId)}
+            onPress={() => onOpenMember(blockedPeerId)}
           />
         </>
-      );
-    }
-    if (isReadOnly(conversation))
-      return <Hint icon={Lock} message={t(`chat.thread.readOnly.${conversation.kind}`)} />;
-    return <Composer conversationId={conversation.id} onSend={onSend} />;
-  }
-
-  return <Column style={styles.footer}>{renderContent()}</Column>;
+      )}
+    </Column>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
 import { useMutation } from '@/hooks/useMutation';
-import { requestConfirmation } from '@/lib/overlays/confirmation';
 import { showToast } from '@/lib/overlays/toast';
 import { useMember } from '@/lib/session/sessionStore';
 
 import type { OutboxEntry } from '../core/outboxEntry';
-import { retryMessage } from '../services/outboxActions';
+import { confirmMessageDiscard, retryMessage } from '../services/outboxActions';
 import { getOutbox } from '../store/outboxStore';
 import { MessageSheetFrame } from './MessageSheetFrame';
 
@@ -25,13 +24,7 @@ export function UnsentMessageSheet({
   const memberId = useMember().id;
   const discarding = useMutation(
     async () => {
-      const isConfirmed = await requestConfirmation({
-        title: t('chat.unsent.discardTitle'),
-        message: t('chat.unsent.discardMessage'),
-        confirmLabel: t('chat.unsent.discard'),
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
+      if (!(await confirmMessageDiscard())) return;
       onClose();
       if (!getOutbox(memberId).discardEntry(entry)) showToast(t('chat.unsent.inFlight'), 'error');
     },

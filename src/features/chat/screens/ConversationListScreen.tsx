@@ -13,12 +13,16 @@ import { PushPermissionCard } from '@/features/notifications';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { openScreen } from '@/lib/routes/navigation';
 import { useMember } from '@/lib/session/sessionStore';
+import { useStoredValue } from '@/lib/storage/storedValue';
 import { isListedFor } from '@domain/chat/conversation';
 import { buildConversationsQuery, buildMutedConversationsQuery } from '@domain/chat/queries';
 
 import { ConversationRow } from '../components/ConversationRow';
+import { DraftRows } from '../components/DraftRows';
 import { RefusedMessageRows } from '../components/RefusedMessageRows';
 import { useUnreadStates } from '../core/useUnreadStates';
+import { useDraftConversationIds } from '../store/drafts';
+import { outboxEntries } from '../store/outboxStore';
 
 function openNewConversation(): void {
   openScreen('NewConversation');
@@ -34,7 +38,16 @@ export function ConversationListScreen(): ReactNode {
   ).items;
   const blockedMemberIds = useBlockedMemberIds();
   const unreadStates = useUnreadStates();
-  const conversations = result.items.filter((conversation) => isListedFor(conversation, memberId));
+  const draftConversationIds = useDraftConversationIds();
+  const queuedEntries = useStoredValue(outboxEntries);
+  const hasUnsentContent = (id: string): boolean =>
+    draftConversationIds.includes(id) || queuedEntries.some(({ conversationId }) => conversationId === id);
+  const conversations = result.items.filter(
+    (conversation) => isListedFor(conversation, memberId) || hasUnsentContent(conversation.id),
+  );
+  const isUnlisted = (conversationId: string): boolean =>
+    !conversations.some(({ id }) => id === conversationId);
+  const isListComplete = result.isLive && !result.hasMore;
 
   return (
     <TabScreen offlineDetail={t('chat.offlineDetail')}>
@@ -62,11 +75,8 @@ export function ConversationListScreen(): ReactNode {
               />
             </PageTitle>
             {conversations.length > 0 && <PushPermissionCard />}
-            <RefusedMessageRows
-              isConversationIncluded={(conversationId) =>
-                !conversations.some(({ id }) => id === conversationId)
-              }
-            />
+            <RefusedMessageRows isConversationIncluded={isUnlisted} />
+            {isListComplete && <DraftRows isConversationIncluded={isUnlisted} />}
           </>
         }
         emptyState={

@@ -20,7 +20,7 @@ import type { ScreenProps } from '@/lib/routes';
 import { openScreen } from '@/lib/routes/navigation';
 import { useMember } from '@/lib/session/sessionStore';
 import { KeyboardInsetView } from '@/platform/keyboard';
-import type { Conversation } from '@domain/chat/conversation';
+import { isReadOnly, type Conversation } from '@domain/chat/conversation';
 
 import { ConversationLoader } from '../components/ConversationLoader';
 import { MessageList } from '../components/MessageList';
@@ -42,7 +42,7 @@ function Thread({ conversation }: { conversation: Conversation }): ReactNode {
   const isGroup = conversation.kind === 'group';
   const memberId = useMember().id;
   const timeZone = useFormatters().deviceTimeZone;
-  const { name, isVip } = useConversationIdentity(conversation);
+  const { name, isVip, peerId } = useConversationIdentity(conversation);
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const [overlay, setOverlay] = useState<ThreadOverlay | null>(null);
   useSuppressedConversation(conversationId);
@@ -55,6 +55,8 @@ function Thread({ conversation }: { conversation: Conversation }): ReactNode {
     () => buildThreadRows({ memberId, history, outgoingMessages, blockedMemberIds, unreadRange, timeZone }),
     [memberId, history, outgoingMessages, blockedMemberIds, unreadRange, timeZone],
   );
+  const blockedPeerId = peerId !== null && blockedMemberIds.has(peerId) ? peerId : null;
+  const canWrite = blockedPeerId === null && !isReadOnly(conversation);
   const hasRows = rows.length > 0 || history.hasOlderMessages;
   const privateSubtitle = isVip ? t('chat.thread.vipMember') : undefined;
 
@@ -95,7 +97,7 @@ function Thread({ conversation }: { conversation: Conversation }): ReactNode {
         ) : (
           <ScrollContent>
             <LoadPlaceholder state={loadState} />
-            {loadState.status === 'ready' && (
+            {loadState.status === 'ready' && canWrite && (
               <EmptyState
                 icon={MessageCircleHeart}
                 title={t('chat.thread.emptyTitle')}
@@ -106,8 +108,9 @@ function Thread({ conversation }: { conversation: Conversation }): ReactNode {
         )}
         <ThreadFooter
           conversation={conversation}
+          blockedPeerId={blockedPeerId}
           onSend={() => listRef.current?.scrollToEnd({ animated: false })}
-          onOpenMember={(peerId) => setOverlay({ type: 'member', memberId: peerId })}
+          onOpenMember={(id) => setOverlay({ type: 'member', memberId: id })}
         />
       </KeyboardInsetView>
       {overlay !== null && (

@@ -1,18 +1,18 @@
 import { randomUUID } from 'expo-crypto';
+import { t } from 'i18next';
 
 import { isOffline, retryConnection } from '@/lib/connection';
+import { requestConfirmation } from '@/lib/overlays/confirmation';
 import { messageBodySchema } from '@domain/chat/message';
 
 import type { OutboxEntry } from '../core/outboxEntry';
-import { getDraftImage, getDraftText } from '../store/drafts';
+import { clearSentDraft, getDraft } from '../store/drafts';
 import { getOutbox } from '../store/outboxStore';
 
 /** Moves the draft into the outbox. It reads the stored draft, so the second tap of a double tap finds none. */
 export async function sendDraft(senderId: string, conversationId: string): Promise<void> {
-  const draftText = getDraftText(conversationId);
-  const draftImage = getDraftImage(conversationId);
-  const body = messageBodySchema.parse(draftText.getValue());
-  const pickedImage = draftImage.getValue();
+  const { text, image: pickedImage } = getDraft(conversationId);
+  const body = messageBodySchema.parse(text);
   if (body === '' && pickedImage === null) return;
   await Promise.all([
     getOutbox(senderId).enqueueEntry({
@@ -24,12 +24,20 @@ export async function sendDraft(senderId: string, conversationId: string): Promi
       queuedAt: new Date(),
       status: 'queued',
     }),
-    draftText.removeValue(),
-    draftImage.removeValue(),
+    clearSentDraft(conversationId),
   ]);
 }
 
 export function retryMessage(senderId: string, entry: OutboxEntry): void {
   if (isOffline()) retryConnection();
   getOutbox(senderId).retryEntry(entry);
+}
+
+export function confirmMessageDiscard(): Promise<boolean> {
+  return requestConfirmation({
+    title: t('chat.unsent.discardTitle'),
+    message: t('chat.unsent.discardMessage'),
+    confirmLabel: t('chat.unsent.discard'),
+    isDestructive: true,
+  });
 }
