@@ -12,7 +12,7 @@ export const MEDIA_ENDPOINT_NAME = 'serveMedia';
 
 const MEDIA_URL_PREFIX = 'media://';
 
-export const mediaSchema = z.object({
+const mediaSchema = z.object({
   id: idSchema,
   ownerId: idSchema,
   purpose: z.enum(['photo', 'cover', 'logo', 'chat', 'evidence']),

@@ -26,7 +26,7 @@ export type InboxNotification = z.infer<typeof notificationSchema>;
 export const notificationCollection = defineCollection('notifications', notificationSchema);
 
 /** The outbox record of one notification to one member. Its existence makes a repeat a no-op. */
-export const deliverySchema = addressedNoticeSchema.extend({
+const deliverySchema = addressedNoticeSchema.extend({
   /** `null` once no channel is pending. */
   text: makeNullable(notificationTextSchema),
   pendingChannels: z.array(z.enum(['push', 'mail'])),

@@ -15,7 +15,7 @@ export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 export const notificationCategorySchema = z.enum(['chat', 'events', 'raffles', 'account']);
 export type NotificationCategory = z.infer<typeof notificationCategorySchema>;
 
-export type NotificationChannels = Record<'inbox' | 'push' | 'mail', boolean>;
+type NotificationChannels = Record<'inbox' | 'push' | 'mail', boolean>;
 
 /** Account notices concern her access or security, so they have no setting. */
 export function selectChannels(

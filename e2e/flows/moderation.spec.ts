@@ -1,5 +1,7 @@
 import { SAMPLE_JOBS } from '@dev/seed/jobs';
+import { setMemberStatusContract } from '@domain/membership/contracts';
 
+import { callAs } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getText, selectTab } from '../support/locators';
 
@@ -57,4 +59,16 @@ test('a suspension from a job report ends the poster’s access and removes the 
   await expect(getText(adminPage, job.title)).toBeHidden();
   await expect(getText(posterPage, 'Asked applicants for money.')).toBeVisible();
   await expect(getText(reporterPage, 'This job is no longer open')).toBeVisible();
+});
+
+test('a suspended member’s job leaves the board, and returns at her reinstatement', async ({ openApp }) => {
+  const { title, posterId } = SAMPLE_JOBS.designer;
+  const page = await openApp('newcomer');
+  await selectTab(page, 'Community');
+  await selectTab(page, 'Jobs');
+  await expect(getText(page, title)).toBeVisible();
+  await callAs('admin', setMemberStatusContract, { memberIds: [posterId], status: 'suspended' });
+  await expect(getText(page, title)).toBeHidden();
+  await callAs('admin', setMemberStatusContract, { memberIds: [posterId], status: 'active' });
+  await expect(getText(page, title)).toBeVisible();
 });

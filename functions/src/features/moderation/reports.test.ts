@@ -5,7 +5,6 @@ import { describe, expect, it } from 'vitest';
 import { buildConversation, buildMessage } from '@dev/seed/chatFactories';
 import { buildBlock, buildBusiness, buildJob } from '@dev/seed/listingFactories';
 import { auditCollection } from '@domain/audit/auditEntry';
-import { deleteMessageContract } from '@domain/chat/contracts';
 import { conversationCollection } from '@domain/chat/conversation';
 import { getMessageCollection } from '@domain/chat/message';
 import { businessCollection } from '@domain/directory/business';
@@ -17,6 +16,7 @@ import { blockCollection, MAX_BLOCK_COUNT } from '@domain/moderation/block';
 import { createReportContract, resolveReportContract } from '@domain/moderation/contracts';
 import { reportCollection, resolutionSchema } from '@domain/moderation/report';
 import { DAY_MS } from '@domain/time/durations';
+import { removeMessage } from '@server/features/chat';
 import { expectRefusal } from '@test/server/expectRefusal';
 import { createTestServer } from '@test/server/testServer';
 import { uploadImage } from '@test/server/uploadImage';
@@ -103,11 +103,11 @@ describe('createReport', () => {
   });
 
   it('stores one report and one image when a request repeats, also after the message is deleted', async () => {
-    const { server, author, createReport, listEvidenceUrls } = await setUpContent();
+    const { server, createReport, listEvidenceUrls } = await setUpContent();
     const input = { ...TARGETS.message, requestId: randomUUID() };
     const response = await createReport(input);
     expect(await createReport(input)).toEqual(response);
-    await server.callFunction(deleteMessageContract, author, { conversationId, messageId: 'message' });
+    await removeMessage(server.dependencies, conversationId, 'message');
     expect(await createReport(input)).toEqual(response);
 
     const reports = await server.readCollection(reportCollection);
