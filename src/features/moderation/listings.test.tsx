@@ -15,7 +15,7 @@ import {
 import { saveJobContract } from '@domain/jobs/contracts';
 import { jobCollection } from '@domain/jobs/job';
 import { createProfile, profileCollection } from '@domain/members/member';
-import { blockCollection } from '@domain/moderation/block';
+import { blockCollection, MAX_BLOCK_COUNT } from '@domain/moderation/block';
 import {
   blockMemberContract,
   createReportContract,
@@ -224,6 +224,35 @@ describe('moderation', () => {
         details: 'My order never came.',
       }),
     );
+  });
+
+  test('a report with a full block list says that it does not block', async () => {
+    const backend = await launchApp();
+    backend.mockCallable(createReportContract, () => ({ reportId: 'new', hasBlocked: false }));
+    const blocks = Array.from({ length: MAX_BLOCK_COUNT }, (_, index) =>
+      buildBlock('defne', `member-${index}`),
+    );
+    await act(async () => backend.setDocuments(blockCollection, blocks));
+    act(() => openScreen('JobDetail', { jobId: job.id }));
+    for (const text of ['Elif', 'Report', 'Spam or advertising']) await pressText(text);
+    expect(screen.getByText(/You’ll still see her messages/)).toBeOnTheScreen();
+    await pressText('Send report');
+    expect(await screen.findByText(/she isn’t blocked/)).toBeOnTheScreen();
+  });
+
+  test('a report about the admin herself offers her no decision and does not name the reporter', async () => {
+    const backend = await launchApp('admin');
+    const report = buildReport({
+      targetType: 'member',
+      targetId: 'defne',
+      reportedMemberId: 'defne',
+      reporterId: 'elif',
+      evidence: { title: 'Defne', body: '', imageUrl: null },
+    });
+    backend.setDocuments(reportCollection, [report]);
+    act(() => openScreen('ReportDetail', { reportId: report.id }));
+    await screen.findByText(/another admin has to resolve it/);
+    expect(screen.queryByText(/Dismiss|Suspend|Filed the report/)).toBeNull();
   });
 
   test.each([

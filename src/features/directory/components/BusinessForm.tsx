@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState, type ReactNode } from 'react';
@@ -52,6 +53,7 @@ export function BusinessForm({
   const isOwner = ownerId === member.id;
   const needsApproval = member.role !== 'admin';
   const otherOwner = useProfile(isOwner ? null : ownerId);
+  const navigation = useNavigation();
   const [requestId] = useState(randomUUID);
   const form = useZodForm(businessFieldsSchema, createFormValues(business));
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
@@ -63,7 +65,7 @@ export function BusinessForm({
     const { status } = await callFunction(saveBusinessContract, request);
     releaseGuard();
     showToast(t(needsApproval && status === 'pending' ? 'directory.form.submitted' : 'common.saved'));
-    closeScreen();
+    if (navigation.isFocused()) closeScreen();
   });
 
   return (

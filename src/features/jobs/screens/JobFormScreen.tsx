@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Laptop from 'lucide-react-native/icons/laptop';
@@ -35,6 +36,7 @@ function createFormValues(job: Job | undefined): JobFields {
 /** Edits `job`, or posts one when it is absent. */
 function JobForm({ job }: { job?: Job }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [requestId] = useState(randomUUID);
   const form = useZodForm(jobFieldsSchema, createFormValues(job));
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
@@ -44,7 +46,7 @@ function JobForm({ job }: { job?: Job }): ReactNode {
     await callFunction(saveJobContract, { ...fields, jobId: job?.id, requestId });
     releaseGuard();
     showToast(t(job ? 'common.saved' : 'jobs.form.published'));
-    closeScreen();
+    if (navigation.isFocused()) closeScreen();
   });
 
   return (
