@@ -52,10 +52,10 @@ export function isListedFor({ kind, lastMessage, createdBy }: Conversation, memb
 }
 
 /** One short line, cut between code points. */
-export function abbreviateText(text: string): string {
+export function abbreviateText(text: string, maxLength = MAX_PREVIEW_LENGTH): string {
   const characters = Array.from(text.replace(/\s+/g, ' ').trim());
-  const ellipsis = characters.length > MAX_PREVIEW_LENGTH ? '…' : '';
-  return characters.slice(0, MAX_PREVIEW_LENGTH).join('') + ellipsis;
+  const ellipsis = characters.length > maxLength ? '…' : '';
+  return characters.slice(0, maxLength).join('') + ellipsis;
 }
 
 export function createMessagePreview(message: Message): MessagePreview {

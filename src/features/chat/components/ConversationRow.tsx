@@ -51,7 +51,11 @@ export function ConversationRow({
             <AppText variant="bodyStrong" numberOfLines={1} style={layoutStyles.shrink}>
               {name}
             </AppText>
-            {isVip && <VipBadge />}
+            {isVip && (
+              <View>
+                <VipBadge />
+              </View>
+            )}
           </Row>
           <AppText variant="small" color={isUnread && !isMuted ? 'accent' : 'textMuted'}>
             {formatDay(conversation.lastActivityAt, 'list')}

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { useMutation } from '@/hooks/useMutation';
-import { abbreviateText } from '@domain/chat/conversation';
 
+import { formatExcerpt } from '../core/formatExcerpt';
 import { confirmMessageDiscard } from '../services/outboxActions';
 import { discardDraft, useDraft, useDraftConversationIds } from '../store/drafts';
 import { MessageSheetFrame } from './MessageSheetFrame';
@@ -27,7 +27,7 @@ function DraftRow({ conversationId }: { conversationId: string }): ReactNode {
       <ListRow
         icon={Pencil}
         title={t('chat.list.draft')}
-        subtitle={abbreviateText(body) || t('chat.photo')}
+        subtitle={formatExcerpt(body)}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

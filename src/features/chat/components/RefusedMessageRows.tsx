@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { useStoredValue } from '@/lib/storage/storedValue';
-import { abbreviateText } from '@domain/chat/conversation';
 
+import { formatExcerpt } from '../core/formatExcerpt';
 import { outboxEntries } from '../store/outboxStore';
 import { UnsentMessageSheet } from './UnsentMessageSheet';
 
@@ -31,7 +31,7 @@ export function RefusedMessageRows({
             icon={CircleAlert}
             tone="error"
             title={t('chat.notSent')}
-            subtitle={abbreviateText(body) || t('chat.photo')}
+            subtitle={formatExcerpt(body)}
             onPress={() => setSelectedMessageId(clientMessageId)}
           />
         ))}

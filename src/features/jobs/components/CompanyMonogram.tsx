@@ -10,7 +10,7 @@ import { hashSeed } from '@domain/hash';
 
 export function CompanyMonogram({ company }: { company: string }): ReactNode {
   const { formatUpperCase } = useFormatters();
-  const [initial = ''] = company;
+  const [initial = ''] = /[\p{L}\p{N}]/u.exec(company) ?? company;
   const { covers } = gradients;
   return (
     <LinearGradient

@@ -4,6 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
@@ -38,7 +39,7 @@ function MemberDetails({ profile, onReport }: { profile: Profile; onReport: () =
     <>
       <Column gap="sm" style={layoutStyles.centered}>
         <Avatar name={profile.firstName} photoUrl={profile.photoUrl} size={88} />
-        <AppText variant="title" isCentered>
+        <AppText variant="title" isCentered style={styles.name}>
           {profile.firstName}
         </AppText>
         <Row>
@@ -96,3 +97,5 @@ export function MemberSheet({ memberId, onClose }: { memberId: string; onClose: 
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ name: { maxWidth: '100%' } });
