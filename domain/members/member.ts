@@ -52,7 +52,7 @@ export type Profile = z.infer<typeof profileSchema>;
 export const profileCollection = defineCollection('profiles', profileSchema);
 
 /** The expiry decides, because `tier` is only rewritten at the next reconciliation. */
-export function isVip(member: Member, now: Date): boolean {
+export function isVip(member: Pick<Member, 'vipExpiresAt'>, now: Date): boolean {
   return member.vipExpiresAt !== null && member.vipExpiresAt > now;
 }
 

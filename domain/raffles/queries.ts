@@ -1,11 +1,12 @@
 import { PAGE_SIZE, type QueryFilter, type QuerySpec } from '../collection';
+import { memberCollection, type Member } from '../members/member';
 import { MAX_ENTRIES_PER_MEMBER, MAX_WINNER_COUNT } from './contracts';
 import { raffleCollection, type Raffle, type RaffleStatus } from './raffle';
 import { raffleEntryCollection, type RaffleEntry } from './raffleEntry';
 
 const SERVER_PAGE_SIZE = 500;
-/** A draw reads its pages one after another, so its duration depends on their number. */
-const DRAW_PAGE_SIZE = 2500;
+/** A draw reads a few fields of each document, and its duration depends on the number of pages. */
+const DRAW_PAGE_SIZE = 20_000;
 /** The first page also marks the open raffles that the member has entered. */
 const OWN_ENTRIES_PAGE_SIZE = 100;
 
@@ -129,4 +130,12 @@ export function buildEntriesByResultQuery(
     ],
     result === 'won' ? MAX_WINNER_COUNT : DRAW_PAGE_SIZE,
   );
+}
+
+export function buildSuspendedMembersQuery(): QuerySpec<Member> {
+  return { collection: memberCollection, filters: [['status', '==', 'suspended']], limit: DRAW_PAGE_SIZE };
+}
+
+export function buildVipMembersQuery(): QuerySpec<Member> {
+  return { collection: memberCollection, filters: [['tier', '==', 'vip']], limit: DRAW_PAGE_SIZE };
 }

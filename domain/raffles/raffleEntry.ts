@@ -23,3 +23,7 @@ const raffleEntrySchema = z.object({
 });
 export type RaffleEntry = z.infer<typeof raffleEntrySchema>;
 export const raffleEntryCollection = defineCollection('raffleEntries', raffleEntrySchema);
+
+/** What a draw reads of an entry. */
+export const drawEntrySchema = raffleEntrySchema.pick({ id: true, memberId: true, entryNumber: true });
+export type DrawEntry = z.infer<typeof drawEntrySchema>;

@@ -1,61 +1,71 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { isVip, memberCollection, type Member } from '@domain/members/member';
+import { isVip, memberCollection, memberSchema } from '@domain/members/member';
 import { findEligibilityViolation } from '@domain/raffles/eligibility';
-import { buildLatestEntriesQuery } from '@domain/raffles/queries';
+import {
+  buildLatestEntriesQuery,
+  buildSuspendedMembersQuery,
+  buildVipMembersQuery,
+} from '@domain/raffles/queries';
 import type { Raffle } from '@domain/raffles/raffle';
-import type { RaffleEntry } from '@domain/raffles/raffleEntry';
+import { drawEntrySchema, type DrawEntry } from '@domain/raffles/raffleEntry';
 import { buildConfirmedTicketsQuery } from '@domain/ticketing/queries';
 import type { Dependencies } from '@server/lib/dependencies';
-import { iteratePages, readAllPages, readDocumentsById } from '@server/lib/firestore';
+import { readAllPages, readDocumentsById } from '@server/lib/firestore';
+import { readProjections } from '@server/lib/projections';
 
 import { hasQualifyingTicket } from './raffleDocuments';
 
-function isEligible(raffle: Raffle, member: Member | undefined, hasTicket: boolean, now: Date): boolean {
-  return (
-    member?.status === 'active' &&
-    findEligibilityViolation(raffle, { isVip: isVip(member, now), hasTicket }) === null
-  );
-}
+const memberTierSchema = memberSchema.pick({ id: true, vipExpiresAt: true });
 
 export function listMemberIds(documents: readonly { memberId: string }[]): string[] {
   return documents.map(({ memberId }) => memberId);
 }
 
-/** Splits the members' latest entries. It uses no transaction, which would lock every entrant's documents. */
+/**
+ * Splits the members' latest entries, with one query per condition instead of one read per entrant.
+ * It uses no transaction, so `findIneligibleMemberIds` must confirm the winners.
+ */
 export async function partitionEntries(
   { firestore, getCurrentTime }: Dependencies,
   raffle: Raffle,
-): Promise<Record<'eligibleEntries' | 'excludedEntries', RaffleEntry[]>> {
+  ineligibleMemberIds: readonly string[],
+): Promise<Record<'eligibleEntries' | 'excludedEntries', DrawEntry[]>> {
   const now = getCurrentTime();
-  const tickets =
-    raffle.eventId === null ? [] : await readAllPages(firestore, buildConfirmedTicketsQuery(raffle.eventId));
+  const [entries, suspendedMembers, vipMembers, tickets] = await Promise.all([
+    readProjections(firestore, buildLatestEntriesQuery(raffle.id), drawEntrySchema),
+    readProjections(firestore, buildSuspendedMembersQuery(), memberTierSchema),
+    raffle.vipOnly ? readProjections(firestore, buildVipMembersQuery(), memberTierSchema) : [],
+    raffle.eventId === null ? [] : readAllPages(firestore, buildConfirmedTicketsQuery(raffle.eventId)),
+  ]);
+  const excludedIds = new Set([...ineligibleMemberIds, ...suspendedMembers.map(({ id }) => id)]);
+  const vipIds = new Set(vipMembers.filter((member) => isVip(member, now)).map(({ id }) => id));
   const holderIds = new Set(listMemberIds(tickets));
-  const eligibleEntries: RaffleEntry[] = [];
-  const excludedEntries: RaffleEntry[] = [];
-  for await (const entries of iteratePages(firestore, buildLatestEntriesQuery(raffle.id))) {
-    const members = await readDocumentsById(firestore, memberCollection, listMemberIds(entries));
-    for (const entry of entries) {
-      const canWin = isEligible(raffle, members.get(entry.memberId), holderIds.has(entry.memberId), now);
-      (canWin ? eligibleEntries : excludedEntries).push(entry);
-    }
-  }
-  return { eligibleEntries, excludedEntries };
+  const isEligible = ({ memberId }: DrawEntry): boolean =>
+    !excludedIds.has(memberId) &&
+    findEligibilityViolation(raffle, { isVip: vipIds.has(memberId), hasTicket: holderIds.has(memberId) }) ===
+      null;
+  return {
+    eligibleEntries: entries.filter(isEligible),
+    excludedEntries: entries.filter((entry) => !isEligible(entry)),
+  };
 }
 
-/** Detects a suspension, refund or transfer that committed after `partitionEntries` had read the member. */
-export async function areMembersEligible(
+/** Detects a deleted account, and a suspension, refund or transfer that `partitionEntries` did not see. */
+export async function findIneligibleMemberIds(
   { firestore, getCurrentTime }: Dependencies,
   transaction: Transaction,
   raffle: Raffle,
   memberIds: readonly string[],
-): Promise<boolean> {
+): Promise<string[]> {
   const members = await readDocumentsById(firestore, memberCollection, memberIds, transaction);
-  const results = await Promise.all(
+  const eligibilityResults = await Promise.all(
     memberIds.map(async (memberId) => {
+      const member = members.get(memberId);
+      if (member?.status !== 'active') return false;
       const hasTicket = await hasQualifyingTicket(firestore, transaction, raffle, memberId);
-      return isEligible(raffle, members.get(memberId), hasTicket, getCurrentTime());
+      return findEligibilityViolation(raffle, { isVip: isVip(member, getCurrentTime()), hasTicket }) === null;
     }),
   );
-  return results.every(Boolean);
+  return memberIds.filter((_, index) => !eligibilityResults[index]);
 }

@@ -11,26 +11,45 @@ import { getReference } from '@server/lib/firestore';
 import { createRefusal } from '@server/lib/refusal';
 
 import { closeRaffleIfOverdue } from './closeRaffles';
-import { areMembersEligible, listMemberIds, partitionEntries } from './drawEligibility';
+import { findIneligibleMemberIds, listMemberIds, partitionEntries } from './drawEligibility';
 import { readRaffle } from './raffleDocuments';
 import { syncEntries } from './syncRaffleEntries';
 import { readWinnerIds } from './winners';
 
+interface DrawState {
+  /** The stored raffle. */
+  raffle: Raffle;
+  /** The members whom earlier attempts selected and found ineligible. */
+  ineligibleMemberIds: string[];
+}
+
 /**
- * Commits all winners in one transaction, and returns the stored raffle.
- * It commits nothing when `closedRaffle` or a winner's eligibility changed while the entries were read.
+ * Commits all winners in one transaction.
+ * It commits nothing when the raffle changed while the entries were read, or when a winner is ineligible.
  */
-async function attemptDraw(context: CallerContext, closedRaffle: Raffle): Promise<Raffle> {
+async function attemptDraw(
+  context: CallerContext,
+  { raffle: closedRaffle, ineligibleMemberIds }: DrawState,
+): Promise<DrawState> {
   const { firestore, caller, getCurrentTime } = context;
-  const { eligibleEntries, excludedEntries } = await partitionEntries(context, closedRaffle);
+  const { eligibleEntries, excludedEntries } = await partitionEntries(
+    context,
+    closedRaffle,
+    ineligibleMemberIds,
+  );
   const winningEntries = selectWinningEntries(eligibleEntries, closedRaffle.winnerCount, randomInt);
 
   return firestore.runTransaction(async (transaction) => {
     const raffle = await readRaffle(firestore, transaction, closedRaffle.id);
-    const isSelectionValid =
-      isDeepStrictEqual(raffle, closedRaffle) &&
-      (await areMembersEligible(context, transaction, raffle, listMemberIds(winningEntries)));
-    if (!isSelectionValid) return raffle;
+    if (!isDeepStrictEqual(raffle, closedRaffle)) return { raffle, ineligibleMemberIds };
+    const rejectedIds = await findIneligibleMemberIds(
+      context,
+      transaction,
+      raffle,
+      listMemberIds(winningEntries),
+    );
+    if (rejectedIds.length > 0)
+      return { raffle, ineligibleMemberIds: [...ineligibleMemberIds, ...rejectedIds] };
 
     const draw: Draw = {
       drawnBy: caller.id,
@@ -50,13 +69,14 @@ async function attemptDraw(context: CallerContext, closedRaffle: Raffle): Promis
       targetId: raffle.id,
       targetLabel: title,
     });
-    return drawnRaffle;
+    return { raffle: drawnRaffle, ineligibleMemberIds };
   });
 }
 
 export const drawRaffle: Handler<typeof drawRaffleContract> = async (context, { raffleId }) => {
-  let raffle = await closeRaffleIfOverdue(context, raffleId);
-  while (raffle.status === 'closed') raffle = await attemptDraw(context, raffle);
+  let state: DrawState = { raffle: await closeRaffleIfOverdue(context, raffleId), ineligibleMemberIds: [] };
+  while (state.raffle.status === 'closed') state = await attemptDraw(context, state);
+  const { raffle } = state;
   if (raffle.status === 'open') {
     throw createRefusal(
       'raffle_still_open',

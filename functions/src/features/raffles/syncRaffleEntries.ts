@@ -1,14 +1,19 @@
+import { eachLimit } from 'async';
+
 import { splitIntoChunks } from '@domain/arrays';
+import type { StoredDocument } from '@domain/collection';
 import { buildEntriesByResultQuery, buildStaleRafflesQuery } from '@domain/raffles/queries';
 import { raffleCollection, type Raffle } from '@domain/raffles/raffle';
-import { raffleEntryCollection, type RaffleEntry } from '@domain/raffles/raffleEntry';
+import { drawEntrySchema, raffleEntryCollection, type RaffleEntry } from '@domain/raffles/raffleEntry';
 import type { Dependencies } from '@server/lib/dependencies';
-import { getReference, iteratePages, readAllPages } from '@server/lib/firestore';
+import { getReference, readAllPages } from '@server/lib/firestore';
+import { readProjections } from '@server/lib/projections';
 
 import { readRaffle } from './raffleDocuments';
 import { notifyWinners } from './winners';
 
 const WRITE_BATCH_SIZE = 500;
+const WRITE_CONCURRENCY = 4;
 
 /**
  * Copies the raffle's text to its pending entries.
@@ -21,13 +26,17 @@ export async function syncEntries(dependencies: Dependencies, raffle: Raffle): P
 
   const changes: Partial<RaffleEntry> =
     status === 'drawn' ? { title, prize, result: 'lost' } : { title, prize };
-  for await (const entries of iteratePages(firestore, buildEntriesByResultQuery(raffle.id, 'pending'))) {
-    for (const chunk of splitIntoChunks(entries, WRITE_BATCH_SIZE)) {
+  const query = buildEntriesByResultQuery(raffle.id, 'pending');
+  const entries = await readProjections(firestore, query, drawEntrySchema.pick({ id: true }));
+  await eachLimit(
+    splitIntoChunks(entries, WRITE_BATCH_SIZE),
+    WRITE_CONCURRENCY,
+    async (chunk: StoredDocument[]) => {
       const batch = firestore.batch();
       for (const { id } of chunk) batch.update(getReference(firestore, raffleEntryCollection, id), changes);
       await batch.commit();
-    }
-  }
+    },
+  );
 
   await firestore.runTransaction(async (transaction) => {
     // An edit or the draw can have committed during the batches.
