@@ -1,3 +1,4 @@
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { defineCollection } from '@domain/collection';
@@ -15,10 +16,17 @@ export interface RateLimit {
   windowMs: number;
 }
 
-const rateLimitCollection = defineCollection(
-  'rateLimits',
-  z.object({ id: idSchema, requestCount: countSchema, expiresAt: instantSchema }),
-);
+const rateWindowSchema = z.object({ id: idSchema, requestCount: countSchema, expiresAt: instantSchema });
+type RateWindow = z.infer<typeof rateWindowSchema>;
+const rateLimitCollection = defineCollection('rateLimits', rateWindowSchema);
+
+function getWindowReference(
+  firestore: Firestore,
+  { name }: RateLimit,
+  subject: string,
+): DocumentReference<RateWindow, RateWindow> {
+  return getReference(firestore, rateLimitCollection, deriveDocumentId(name, subject));
+}
 
 /** Counts one request of `subject` in a fixed window, and throws `rate_limited` above the limit. */
 export async function enforceRateLimit(
@@ -26,7 +34,7 @@ export async function enforceRateLimit(
   limit: RateLimit,
   subject: string,
 ): Promise<void> {
-  const reference = getReference(firestore, rateLimitCollection, deriveDocumentId(limit.name, subject));
+  const reference = getWindowReference(firestore, limit, subject);
   await firestore.runTransaction(async (transaction) => {
     const now = getCurrentTime();
     const storedWindow = (await transaction.get(reference)).data();
@@ -40,5 +48,18 @@ export async function enforceRateLimit(
       });
     }
     transaction.set(reference, { id: reference.id, requestCount: requestCount + 1, expiresAt });
+  });
+}
+
+/** Removes one request of `subject` from the count, after a failure that was the server's. */
+export async function refundRateLimit(
+  { firestore }: Dependencies,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  const reference = getWindowReference(firestore, limit, subject);
+  await firestore.runTransaction(async (transaction) => {
+    const requestCount = (await transaction.get(reference)).data()?.requestCount ?? 0;
+    if (requestCount > 0) transaction.update(reference, { requestCount: requestCount - 1 });
   });
 }

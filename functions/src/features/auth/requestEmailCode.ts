@@ -13,7 +13,7 @@ import type { Locale } from '@domain/locale';
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/time/durations';
 import type { GuestContext } from '@server/lib/callable';
 import { createQuery } from '@server/lib/firestore';
-import { enforceRateLimit, type RateLimit } from '@server/lib/rateLimiter';
+import { enforceRateLimit, refundRateLimit, type RateLimit } from '@server/lib/rateLimiter';
 import { createRefusal } from '@server/lib/refusal';
 
 import { renderCodeMail } from './codeMail';
@@ -52,8 +52,10 @@ export async function requestEmailCode(
   });
 
   // Sent before it is stored, so that a failed resend leaves the previous code valid.
-  await mailer.sendMail(mail).catch((error: unknown) => {
+  await mailer.sendMail(mail).catch(async (error: unknown) => {
     logger.error(`Sending a ${purpose} code failed.`, error);
+    // No code is stored, so the request grants no attempts, and an outage must not lock her out.
+    for (const limit of EMAIL_LIMITS) await refundRateLimit(context, limit, email);
     throw createRefusal('mail_unavailable', 'The SMTP server did not accept the message.');
   });
   const reference = getEmailCodeReference(context, email);

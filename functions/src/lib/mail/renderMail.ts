@@ -18,7 +18,7 @@ export interface MailContent {
 }
 
 const SIGNATURES: Localized<string> = {
-  en: "Mimoza · A members' club for women",
+  en: 'Mimoza · A members’ club for women',
   tr: 'Mimoza · Kadınlara özel bir kulüp',
 };
 
