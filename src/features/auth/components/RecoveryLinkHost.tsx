@@ -13,6 +13,7 @@ import { showToast } from '@/lib/overlays/toast';
 import { openScreen } from '@/lib/routes/navigation';
 import { getServices } from '@/lib/services';
 import { useOptionalMember, useSessionStore } from '@/lib/session/sessionStore';
+import { removeUrlFragment } from '@/platform/urlFragment';
 import { parseRecoveryLink } from '@domain/auth/recoveryLink';
 
 import { signInWithRecoveryLink } from '../services/emailSignIn';
@@ -59,7 +60,11 @@ export function RecoveryLinkHost(): ReactNode {
   const [token, setToken] = useState<string | null>(null);
   // No sheet is open while the app is locked, so a sign-out from the lock screen keeps the token.
   const isLocked = useSessionStore((state) => state.isLocked);
-  useIncomingUrl((url) => setToken(parseRecoveryLink(getServices().settings.linkOrigin, url)));
+  useIncomingUrl((url) => {
+    const linkToken = parseRecoveryLink(getServices().settings.linkOrigin, url);
+    if (linkToken !== null) removeUrlFragment();
+    setToken(linkToken);
+  });
   if (token === null || isLocked) return null;
   return <RecoveryLinkSheet key={token} token={token} onClose={() => setToken(null)} />;
 }
