@@ -58,10 +58,10 @@ export function CodeField({ value, errorMessage, onChange, onSubmit }: CodeField
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           autoFocus
-          caretHidden
           inputMode="numeric"
           autoComplete="one-time-code"
           keyboardAppearance="dark"
+          // Hides the caret. `caretHidden` would also remove the Paste menu on Android.
           selectionColor={colors.backgroundClear}
           style={[fieldStyles.input, StyleSheet.absoluteFill, styles.input]}
         />
