@@ -1,8 +1,16 @@
 import { z } from 'zod';
 
 import { defineCallable } from '../callable';
-import { emailSchema, emptySchema, idSchema, makeNullable, requestIdSchema } from '../fields';
+import {
+  emailSchema,
+  emptySchema,
+  idSchema,
+  isoInstantSchema,
+  makeNullable,
+  requestIdSchema,
+} from '../fields';
 import { localeSchema } from '../locale';
+import { pushDeviceSchema } from '../notifications/push';
 import { applicationSchema } from './application';
 import { codeInputSchema } from './emailCode';
 import { newPasswordSchema } from './password';
@@ -62,6 +70,9 @@ export const createMemberContract = defineCallable({
 export const setPasswordContract = defineCallable({
   name: 'setPassword',
   access: 'account',
-  input: newPasswordSchema,
-  output: sessionGrantSchema,
+  input: newPasswordSchema.extend({
+    /** The calling device's token, which alone keeps receiving pushes. */
+    pushToken: makeNullable(pushDeviceSchema.shape.token),
+  }),
+  output: sessionGrantSchema.extend({ sessionsValidSince: isoInstantSchema }),
 });

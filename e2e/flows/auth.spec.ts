@@ -15,6 +15,7 @@ import {
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getText, selectTab } from '../support/locators';
 import { listMail, waitForMail } from '../support/mail';
+import { enablePush } from '../support/push';
 
 const PASSWORDLESS_EMAIL = 'maya.patel@example.com';
 const APPLICANT_EMAIL = 'nehir@example.com';
@@ -60,6 +61,7 @@ test('the recovery link and the code still work after a mail scanner loads the l
     for (let index = 0; index < 2; index += 1) {
       const scannerPage = await openApp(null, { path: link });
       await scannerPage.getByRole('dialog', { name: 'Recover your account' }).waitFor();
+      await expect(scannerPage).toHaveURL(/\/welcome$/);
       await scannerPage.close();
     }
     return link;
@@ -79,13 +81,14 @@ test('the recovery link and the code still work after a mail scanner loads the l
   const linkPage = await openApp(null, { path: await requestScannedLink(await openApp(null)) });
   await getButton(linkPage, 'Sign in').click();
   await expectSignedIn(linkPage, PASSWORDLESS_EMAIL);
-  await expect(linkPage).toHaveURL(/\/events/);
+  await expect(linkPage).toHaveURL(/\/events$/);
 });
 
 test('a recovery link replaces another member’s session only after a tap', async ({ openApp }) => {
   await callAs(null, requestRecoveryContract, { email: PASSWORDLESS_EMAIL, locale: 'en' });
   const page = await openApp('standard', { path: await readRecoveryLink(PASSWORDLESS_EMAIL) });
   await expect(getText(page, /signed in as defne@example.com/)).toBeVisible();
+  await expect(page).toHaveURL(/\/events$/);
 
   await getButton(page, 'Sign in').click();
   await getButton(page, 'Not now').click();
@@ -179,9 +182,18 @@ test('password sign-in reports a refusal and an unreachable server, then succeed
   await expect(getButton(page, 'Defne, open profile')).toBeVisible();
 });
 
-test('a member changes her password and stays signed in', async ({ openApp }) => {
+test('a password change ends the session and the pushes of her other device only', async ({
+  openApp,
+  server,
+}) => {
   const { email } = TEST_LOGINS.standard;
+  const listTokenIds = async () =>
+    (await server.firestore.collection('deviceTokens').get()).docs.map(({ id }) => id);
   const page = await openApp('standard');
+  await enablePush(page, server);
+  const ownTokenIds = await listTokenIds();
+  const otherPage = await openApp('standard');
+  await enablePush(otherPage, server);
   await selectTab(page, 'Profile');
   await getButton(page, /^Password/).click();
   await getField(page, 'New password').fill('too short');
@@ -192,9 +204,13 @@ test('a member changes her password and stays signed in', async ({ openApp }) =>
   await expect(getText(page, 'Password saved')).toBeVisible();
   await waitForMail(email, /new password/);
 
+  await expect(getText(otherPage, 'Your password was changed. Please sign in again.')).toBeVisible();
+  expect(await otherPage.evaluate(() => Object.keys(localStorage).join())).not.toContain('cache/defne');
+  expect(await listTokenIds()).toEqual(ownTokenIds);
+
   await page.goto('/passkeys');
   await expect(getText(page, 'No passkeys yet')).toBeVisible();
-  const otherPage = await openApp(null, { path: `/sign-in?email=${email}` });
+  await otherPage.goto(`/sign-in?email=${email}`);
   await signInWithPassword(otherPage, 'ferry lilac umbrella');
   await expectSignedIn(otherPage, email);
 });

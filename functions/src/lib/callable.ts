@@ -11,9 +11,14 @@ import type { Dependencies } from './dependencies';
 import { getReference } from './firestore';
 import { createRefusal } from './refusal';
 
+interface Session {
+  uid: string;
+  signedInAt: Date;
+}
+
 export interface Invocation {
   data: unknown;
-  auth: { uid: string; signedInAt: Date } | null;
+  auth: Session | null;
   ipAddress: string;
 }
 
@@ -70,13 +75,17 @@ function parseInput<Contract extends CallableContract>(
   throw new HttpsError('invalid-argument', `Invalid ${contract.name} input: ${summary}.`, { reason });
 }
 
-function requireAuth({ auth }: Invocation): NonNullable<Invocation['auth']> {
+function requireAuth({ auth }: Invocation): Session {
   if (auth === null) throw createRefusal('sign_in_required', 'The request has no valid ID token.');
   return auth;
 }
 
-function checkAccess(access: AccessLevel, uid: string, caller: Member | undefined): Member {
+function checkAccess(access: AccessLevel, { uid, signedInAt }: Session, caller: Member | undefined): Member {
   if (caller === undefined) throw createRefusal('not_a_member', `User ${uid} has no member document.`);
+  // `onCall` accepts a revoked ID token until it expires.
+  if (caller.sessionsValidSince !== null && signedInAt < caller.sessionsValidSince) {
+    throw createRefusal('sign_in_required', `Member ${uid} signed in before her last password change.`);
+  }
   if (access !== 'account' && caller.status !== 'active') {
     throw createRefusal('member_not_active', `Member ${uid} has status ${caller.status}.`);
   }
@@ -118,7 +127,7 @@ async function createContext(
   if (access === 'guest') return guestContext;
   const { uid, signedInAt } = requireAuth(invocation);
   const snapshot = await getReference(dependencies.firestore, memberCollection, uid).get();
-  return { ...guestContext, signedInAt, caller: checkAccess(access, uid, snapshot.data()) };
+  return { ...guestContext, signedInAt, caller: checkAccess(access, { uid, signedInAt }, snapshot.data()) };
 }
 
 /** Loads the caller, checks access and parses the input before `handler` runs. */
@@ -141,12 +150,12 @@ export function implementDeferredCallerCallable<Contract extends CallableContrac
   options: CallableOptions = {},
 ): CallableDefinition {
   return createDefinition(contract, options, async (dependencies, invocation) => {
-    const { uid } = requireAuth(invocation);
+    const session = requireAuth(invocation);
     return handler(
       {
         ...dependencies,
-        callerId: uid,
-        authorizeCaller: (caller) => checkAccess(contract.access, uid, caller),
+        callerId: session.uid,
+        authorizeCaller: (caller) => checkAccess(contract.access, session, caller),
       },
       parseInput(contract, invocation.data),
     );

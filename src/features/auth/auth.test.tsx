@@ -13,7 +13,7 @@ import {
   setPasswordContract,
   verifyEmailCodeContract,
 } from '@domain/auth/contracts';
-import type { Member } from '@domain/members/member';
+import { memberCollection, type Member } from '@domain/members/member';
 import {
   finishPasskeyRegistrationContract,
   finishPasskeySignInContract,
@@ -144,7 +144,10 @@ test('repeats an action after she has confirmed an old sign-in', async () => {
   const { member, backend, createGrant } = setUpGuest();
   backend.setUser(member.id);
   backend.mockCallable(verifyEmailCodeContract, createGrant);
-  const setPassword = backend.mockCallable(setPasswordContract, createGrant);
+  const setPassword = backend.mockCallable(setPasswordContract, () => ({
+    ...createGrant(),
+    sessionsValidSince: new Date(),
+  }));
   setPassword.mockRejectedValueOnce(createRefusalResponse('recent_sign_in_required') as never);
   await renderApp(backend);
   await expectSignedIn();
@@ -158,6 +161,28 @@ test('repeats an action after she has confirmed an old sign-in', async () => {
   expect(await screen.findByText('Password saved')).toBeOnTheScreen();
   expect(setPassword.mock.calls).toEqual(Array(2).fill([{ password: 'ferry lilac umbrella' }]));
   expect(backend.signOut).not.toHaveBeenCalled();
+});
+
+test('stays signed in after her own password change, and signs out after another device’s', async () => {
+  const { member, backend, createGrant } = setUpGuest();
+  function revokeSessions(sessionsValidSince: Date) {
+    backend.setDocuments(memberCollection, [{ ...member, sessionsValidSince }]);
+    return { ...createGrant(), sessionsValidSince };
+  }
+  backend.setUser(member.id);
+  backend.mockCallable(setPasswordContract, () => revokeSessions(new Date('2027-01-01')));
+  await renderApp(backend);
+  await expectSignedIn();
+  act(() => openScreen('Password'));
+  await fillField('New password', 'ferry lilac umbrella');
+  await pressButton('Save password');
+  expect(await screen.findByText('Password saved')).toBeOnTheScreen();
+  expect(backend.signOut).not.toHaveBeenCalled();
+
+  await act(async () => revokeSessions(new Date('2027-01-02')));
+
+  expect(await screen.findByText(/^Your password was changed/)).toBeOnTheScreen();
+  expect(backend.signOut).toHaveBeenCalledTimes(1);
 });
 
 test('explains each native passkey failure, then signs in with an assertion', async () => {

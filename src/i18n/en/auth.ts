@@ -41,7 +41,7 @@ export const auth = {
   signUp: {
     title: 'Apply to join',
     heading: 'Join the club',
-    message: 'Confirm your email, and an organiser will review your application.',
+    message: 'Confirm your email, and an admin will review your application.',
     firstName: 'First name',
     referralCode: 'Invite code (optional)',
     eligibility: 'I’m a woman aged 18 or over, joining a community for women.',
@@ -63,6 +63,7 @@ export const auth = {
     hint: 'At least {{minimum}} characters. A few unrelated words work well.',
     save: 'Save password',
     saved: 'Password saved',
+    sessionRevoked: 'Your password was changed. Please sign in again.',
   },
   recentSignIn: {
     title: 'Confirm it’s you',

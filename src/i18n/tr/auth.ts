@@ -67,6 +67,7 @@ export const auth: Catalogue['auth'] = {
     hint: 'En az {{minimum}} karakter. Birbiriyle ilgisiz birkaç kelime iyi bir seçim.',
     save: 'Şifreyi kaydet',
     saved: 'Şifren kaydedildi',
+    sessionRevoked: 'Şifren değiştirildi. Lütfen yeniden giriş yap.',
   },
   recentSignIn: {
     title: 'Kimliğini doğrula',

@@ -1,6 +1,7 @@
 import { PasswordRow } from '@/features/auth/components/PasswordRow';
 import { RecentSignInHost } from '@/features/auth/components/RecentSignInHost';
 import { RecoveryLinkHost } from '@/features/auth/components/RecoveryLinkHost';
+import { SessionRevocationListener } from '@/features/auth/components/SessionRevocationListener';
 import { EmailCodeScreen } from '@/features/auth/screens/EmailCodeScreen';
 import { PasswordScreen } from '@/features/auth/screens/PasswordScreen';
 import { PasswordSignInScreen } from '@/features/auth/screens/PasswordSignInScreen';
@@ -27,7 +28,12 @@ export const authModule: NavigationModule = {
     Passkeys: { path: 'passkeys', audiences: ACCOUNT_HOLDERS, getComponent: () => PasskeysScreen },
   },
   slots: {
-    appOverlays: [() => RecoveryLinkHost, () => PasskeyOffer, () => RecentSignInHost],
+    appOverlays: [
+      () => RecoveryLinkHost,
+      () => PasskeyOffer,
+      () => RecentSignInHost,
+      () => SessionRevocationListener,
+    ],
     securityRows: [() => LockRow, () => PasskeysRow, () => PasswordRow],
   },
   getContentWrapper: () => LockGate,

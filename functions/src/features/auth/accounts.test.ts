@@ -6,6 +6,8 @@ import { createMemberContract, setPasswordContract } from '@domain/auth/contract
 import { memberCollection, profileCollection } from '@domain/members/member';
 import { referralCollection } from '@domain/membership/referral';
 import { TERMS_VERSION } from '@domain/membership/terms';
+import { deviceTokenCollection } from '@domain/notifications/push';
+import { listPasskeysContract } from '@domain/passkeys/contracts';
 import { addMilliseconds, MINUTE_MS } from '@domain/time/durations';
 import { createAuthServer, createWrongCode, readTokenUid, signInWithPassword } from '@test/server/authServer';
 import { expectRefusal } from '@test/server/expectRefusal';
@@ -186,6 +188,51 @@ describe('setPassword', () => {
     expect(server.sentMail.map(({ subject }) => subject)).toEqual(
       Array(2).fill('Your account has a new password'),
     );
+  });
+
+  it('refuses every earlier session, and accepts the one that it grants', async () => {
+    const server = createAuthServer();
+    const member = await server.addMember();
+    const earlierSession = { signedInAt: addMilliseconds(new Date(), -MINUTE_MS) };
+    const { sessionsValidSince } = await server.callFunction(setPasswordContract, member, {
+      password: PASSWORD,
+    });
+
+    await expectRefusal(
+      server.callFunction(listPasskeysContract, member, {}, earlierSession),
+      'sign_in_required',
+    );
+    await expectRefusal(
+      server.callFunction(setPasswordContract, member, { password: OTHER_PASSWORD }, earlierSession),
+      'sign_in_required',
+    );
+    expect(sessionsValidSince.getMilliseconds()).toBe(0);
+    expect(
+      await server.callFunction(listPasskeysContract, member, {}, { signedInAt: sessionsValidSince }),
+    ).toEqual({ passkeys: [] });
+  });
+
+  it('removes the push tokens of her other devices only', async () => {
+    const server = createAuthServer();
+    const member = await server.addMember();
+    const tokenOwnerIds = { current: member.id, lost: member.id, unrelated: 'another-member' };
+    await server.addDocuments(
+      deviceTokenCollection,
+      Object.entries(tokenOwnerIds).map(([token, memberId]) => ({
+        id: token,
+        token,
+        memberId,
+        platform: 'ios' as const,
+        updatedAt: new Date(),
+      })),
+    );
+
+    await server.callFunction(setPasswordContract, member, { password: PASSWORD, pushToken: 'current' });
+
+    expect(await server.readCollection(deviceTokenCollection)).toMatchObject([
+      { token: 'current' },
+      { token: 'unrelated' },
+    ]);
   });
 
   it('refuses a short or long password, and a sign-in over 10 minutes old', async () => {

@@ -12,6 +12,7 @@ import { enforceRateLimit, type RateLimit } from '@server/lib/rateLimiter';
 
 import { claimAuthEmail } from './grantSession';
 import { requireRecentSignIn } from './requireRecentSignIn';
+import { revokeSessions } from './revokeSessions';
 
 const PASSWORD_CHANGE_LIMIT: RateLimit = { name: 'setPassword', maxCount: 10, windowMs: HOUR_MS };
 
@@ -26,7 +27,7 @@ const NOTICES: Localized<NotificationText> = {
   },
 };
 
-export const setPassword: Handler<typeof setPasswordContract> = async (context, { password }) => {
+export const setPassword: Handler<typeof setPasswordContract> = async (context, { password, pushToken }) => {
   const { auth, firestore, caller } = context;
   requireRecentSignIn(context);
   await enforceRateLimit(context, PASSWORD_CHANGE_LIMIT, caller.id);
@@ -42,5 +43,8 @@ export const setPassword: Handler<typeof setPasswordContract> = async (context, 
     destination: null,
     composeText: (locale) => NOTICES[locale],
   });
-  return { customToken: await auth.createCustomToken(caller.id), memberId: caller.id };
+  const customToken = await auth.createCustomToken(caller.id);
+  // Last, because this request's own session cannot retry a failed step afterwards.
+  const sessionsValidSince = await revokeSessions(context, pushToken);
+  return { customToken, memberId: caller.id, sessionsValidSince: sessionsValidSince.toISOString() };
 };

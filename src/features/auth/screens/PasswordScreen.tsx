@@ -14,7 +14,7 @@ import { MIN_PASSWORD_LENGTH, newPasswordSchema } from '@domain/auth/password';
 
 import { FormPasswordField } from '../components/FormPasswordField';
 import { FormScreen } from '../components/FormScreen';
-import { setPassword } from '../services/passwordSignIn';
+import { setPassword } from '../services/passwordChange';
 import { runWithRecentSignIn } from '../store/recentSignInStore';
 
 export function PasswordScreen(): ReactNode {

@@ -1,9 +1,7 @@
-import { callFunction } from '@/lib/backend/callFunction';
 import { getErrorCode, RefusalError } from '@/lib/errors';
-import { setPasswordContract } from '@domain/auth/contracts';
 import type { RefusalReason } from '@domain/refusals';
 
-import { startGrantedSession, startSession } from './startSession';
+import { startSession } from './startSession';
 
 const AUTH_ERROR_REASONS = new Map<string | null, RefusalReason>([
   ['invalid-credential', 'wrong_credentials'],
@@ -18,8 +16,4 @@ export function signInWithPassword(email: string, password: string): Promise<voi
     const reason = AUTH_ERROR_REASONS.get(getErrorCode(cause));
     throw reason === undefined ? cause : new RefusalError(reason, {}, { cause });
   });
-}
-
-export async function setPassword(password: string): Promise<void> {
-  await startGrantedSession(await callFunction(setPasswordContract, { password }));
 }
