@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { authenticateAsync, type LocalAuthenticationError } from 'expo-local-authentication';
 import * as screenCapture from 'expo-screen-capture';
@@ -7,7 +8,6 @@ import { openDestination, pendingDestination } from '@/lib/routes/pendingDestina
 import { runSystemPrompt } from '@/lib/systemPrompt';
 import { buildEvent, buildMember } from '@dev/seed/factories';
 import { eventCollection } from '@domain/events/event';
-import { listPasskeysContract } from '@domain/passkeys/contracts';
 import { MINUTE_MS } from '@domain/time/durations';
 import { setAppState, setNetworkConnected } from '@test/native/device';
 import { createBackend, renderApp, restartApp } from '@test/native/renderApp';
@@ -57,7 +57,6 @@ async function reopenApp() {
 
 async function launchApp() {
   const backend = createBackend(buildMember());
-  backend.mockCallable(listPasskeysContract, () => ({ passkeys: [] }));
   await renderApp(backend);
   return backend;
 }
@@ -90,6 +89,18 @@ test('turns on only after a successful prompt, and protects the app switcher whi
   expect(disableProtection).not.toHaveBeenCalled();
   await toggleLock('not_enrolled');
   expect(disableProtection).toHaveBeenCalledTimes(1);
+});
+
+test('shows the lock as off when its setting cannot be stored', async () => {
+  await launchApp();
+  await pressControl('tab', 'Profile');
+  await pressControl('switch', 'Lock with face or fingerprint');
+  const logWarning = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await answerPrompt();
+  logWarning.mockRestore();
+
+  expect(screen.getByRole('switch', { name: 'Lock with face or fingerprint' })).not.toBeChecked();
 });
 
 test('renders no content before the first unlock, which works offline', async () => {

@@ -48,7 +48,11 @@ export async function setLockEnabled(isEnabled: boolean): Promise<void> {
   if (result === 'unavailable' && isEnabled) return showToast(t('lock.setUpFirst'), 'error');
 
   markVerified();
-  await lockPreference.setValue(isEnabled);
+  await lockPreference.setValue(isEnabled).catch((error: unknown) => {
+    // The switch must show the setting that the next launch will read.
+    runInBackground('Restoring the lock setting', lockPreference.setValue(!isEnabled));
+    throw error;
+  });
   // The member document only records the latest choice; each device's own setting decides.
   if (!isOffline()) {
     runInBackground(
