@@ -29,6 +29,8 @@ test('a pending member sees no content until a bulk approval, which opens the cl
   await waitForMail(TEST_LOGINS.pending.email, /Welcome to Mimoza/);
   await waitForMail('bahar.sezer@example.com', /hoş geldin/);
   expect((await waitForMail('nadia.rahman@example.com')).text).toContain('You already have an account.');
+  await adminPage.goto('/admin/audit-log');
+  await expect(getButton(adminPage, /^Declined: Nadia/)).toBeVisible();
 });
 
 test('a suspension closes the club at once, a reinstatement reopens it, and both are logged', async ({
