@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
 import { TEST_LOGINS } from '@dev/testLogins';
+import { formatMemberNumber } from '@domain/members/memberNumber';
 
+import { enterEmailCode, refuseStaleSignIn } from '../support/auth';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getText } from '../support/locators';
 import { waitForMail } from '../support/mail';
@@ -31,6 +33,13 @@ test('a member changes her name and photo, and removing the photo deletes it', a
   await expect.poll(hasPhotoDocument).toBe(false);
 });
 
+test('a member and an admin see the same member number', async ({ openApp }) => {
+  const { id } = TEST_LOGINS.standard;
+  const expectedText = `No. ${formatMemberNumber(id)}`;
+  await expect(getText(await openApp('standard', { path: '/profile' }), expectedText)).toBeVisible();
+  await expect(getText(await openApp('admin', { path: `/admin/members/${id}` }), expectedText)).toBeVisible();
+});
+
 for (const loginName of ['standard', 'pending', 'suspended'] as const) {
   test(`a ${loginName} member downloads her data and deletes her account`, async ({ openApp, server }) => {
     const { id, email, firstName } = TEST_LOGINS[loginName];
@@ -51,6 +60,33 @@ for (const loginName of ['standard', 'pending', 'suspended'] as const) {
     await waitForMail(email, /account is deleted/);
   });
 }
+
+test('deletion after an old sign-in waits until she has confirmed her identity', async ({
+  openApp,
+  server,
+}) => {
+  const { id, email } = TEST_LOGINS.newcomer;
+  const hasAccount = async () => (await server.firestore.doc(`members/${id}`).get()).exists;
+  const page = await openApp('newcomer', { path: '/account/delete' });
+  const sheet = page.getByRole('dialog', { name: 'Confirm it’s you' });
+  async function requestDeletion() {
+    await refuseStaleSignIn(page, 'deleteAccount');
+    await getButton(page, 'Delete my account').click();
+    await getButton(page, 'Delete for good').click();
+  }
+
+  await requestDeletion();
+  await sheet.getByRole('button', { name: 'Cancel' }).click();
+  await requestDeletion();
+  await sheet.getByRole('button', { name: 'Email me a code' }).click();
+  await getField(page, '6-digit code').waitFor();
+  expect(await hasAccount()).toBe(true);
+  await enterEmailCode(page, email);
+
+  await expect(getText(page, 'Your account is deleted.')).toBeVisible();
+  await expect(getField(page, 'Email')).toBeVisible();
+  expect(await hasAccount()).toBe(false);
+});
 
 test('an admin deletes an account on request, which signs its owner out', async ({ openApp }) => {
   const page = await openApp('newcomer');

@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/Layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { LANGUAGE_NAMES } from '@domain/locale';
 import type { Member } from '@domain/members/member';
+import { formatMemberNumber } from '@domain/members/memberNumber';
 
 import { useMemberName } from '../core/useMemberName';
 import { AdminBadge, StateBadge } from './MemberBadges';
@@ -37,6 +38,9 @@ export function MemberSummary({ member }: { member: Member }): ReactNode {
           </AppText>
           <AppText variant="caption" color="textSecondary" selectable>
             {member.email}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {t('common.memberNumber', { number: formatMemberNumber(member.id) })}
           </AppText>
         </Column>
       </Row>

@@ -13,6 +13,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useIsVip } from '@/hooks/useIsVip';
 import { useMember } from '@/lib/session/sessionStore';
 import type { Member } from '@domain/members/member';
+import { formatMemberNumber } from '@domain/members/memberNumber';
 
 interface MemberCardProps {
   /** Shown instead of the stored values. */
@@ -41,6 +42,9 @@ export function MemberCard({ draft, action }: MemberCardProps): ReactNode {
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {t('profile.memberSince', { date: formatDate(activatedAt ?? createdAt, 'monthYear') })}
+          </AppText>
+          <AppText variant="captionStrong" color="accentPale">
+            {t('common.memberNumber', { number: formatMemberNumber(id) })}
           </AppText>
         </Column>
         {action}

@@ -8,7 +8,7 @@ import { useMember } from '@/lib/session/sessionStore';
 import { buildMemberSubscriptionsQuery } from '@domain/vip/queries';
 import { findCurrentSubscription, type Subscription } from '@domain/vip/subscription';
 
-export interface SubscriptionStatus {
+interface SubscriptionStatus {
   /** `undefined` until it has loaded. */
   subscription: Subscription | undefined;
   /** `Renews on 14 Feb 2027` */
