@@ -20,6 +20,7 @@ export const auditEntrySchema = z.object({
     'admin_granted',
     'admin_removed',
     'raffle_saved',
+    'raffle_deleted',
     'raffle_drawn',
     'job_removed',
     'business_saved',

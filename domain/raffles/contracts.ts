@@ -52,6 +52,14 @@ export const saveRaffleContract = defineCallable({
   output: raffleReferenceSchema,
 });
 
+/** Only before the first entry. A repeat changes nothing. */
+export const deleteRaffleContract = defineCallable({
+  name: 'deleteRaffle',
+  access: 'admin',
+  input: raffleReferenceSchema,
+  output: emptySchema,
+});
+
 export const enterRaffleContract = defineCallable({
   name: 'enterRaffle',
   access: 'member',

@@ -7,6 +7,7 @@ export const rafflesRefusals = {
   raffle_closed: 'failed-precondition',
   raffle_still_open: 'failed-precondition',
   raffle_drawn: 'failed-precondition',
+  raffle_has_entries: 'failed-precondition',
   raffle_terms_locked: 'failed-precondition',
   raffle_ticket_required: 'failed-precondition',
   entry_limit_reached: 'failed-precondition',

@@ -78,6 +78,22 @@ test('an admin creates, closes and draws a raffle, and the winner sees her resul
   expect((await waitForMail(email, /You won: Mentoring Hour/)).text).toContain('An hour with a founder');
 });
 
+test('an admin deletes a raffle that nobody has entered', async ({ openApp, server }) => {
+  const raffle = buildRaffle({ title: 'Duplicate Giveaway' });
+  await writeDocuments(server.firestore, raffleCollection, [raffle]);
+  const memberPage = await openApp('standard', { path: `/raffles/${raffle.id}` });
+  await expect(getButton(memberPage, 'Enter')).toBeEnabled();
+  const adminPage = await openApp('admin', { path: '/admin/raffles' });
+  await getButton(adminPage, /^Duplicate Giveaway/).click();
+  await getButton(adminPage, 'Delete raffle').click();
+  await getButton(adminPage, 'Delete').click();
+
+  await expect(getText(adminPage, 'Raffle deleted')).toBeVisible();
+  await expect(getButton(adminPage, 'New raffle')).toBeVisible();
+  await expect(getButton(adminPage, /^Duplicate Giveaway/)).toBeHidden();
+  await expect(getText(memberPage, 'Raffle not found')).toBeVisible();
+});
+
 test('scrolling reaches a group beyond the first page', async ({ openApp, server }) => {
   const raffles = Array.from({ length: 45 }, (_, index) => buildRaffle({ title: `Giveaway ${index}` }));
   await writeDocuments(server.firestore, raffleCollection, raffles);

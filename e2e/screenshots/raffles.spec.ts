@@ -1,7 +1,7 @@
 import { SAMPLE_EVENTS } from '@dev/seed/events';
 import { SAMPLE_RAFFLES } from '@dev/seed/raffles';
 
-import { getButton, getText } from '../support/locators';
+import { getButton, getField, getText } from '../support/locators';
 import { defineTour } from '../support/screenshots';
 
 const { alacati, flowers, jazz, scarf } = SAMPLE_RAFFLES;
@@ -52,4 +52,14 @@ defineTour('raffle administration', async ({ openApp, captureScreen, text }) => 
   await captureScreen(page, 'raffle-event-sheet');
   await getText(page, SAMPLE_EVENTS.breakfast.title).click();
   await captureScreen(page, 'raffle-form');
+
+  await getField(page, text.raffles.form.title).fill('Mentoring Hour');
+  await getField(page, text.raffles.prize).fill('An hour with a founder of your choice.');
+  await getButton(page, text.raffles.form.publish).click();
+  await page.getByRole('radio', { name: text.raffles.admin.statuses.open }).click();
+  await getButton(page, /^Mentoring Hour/).click();
+  await getButton(page, text.raffles.deletion.action).waitFor();
+  await captureScreen(page, 'admin-raffle-without-entries');
+  await getButton(page, text.raffles.deletion.action).click();
+  await captureScreen(page, 'raffle-deletion');
 });

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildRaffle } from '@dev/seed/raffleFactories';
-import { drawRaffleContract, enterRaffleContract, saveRaffleContract } from '@domain/raffles/contracts';
+import {
+  deleteRaffleContract,
+  drawRaffleContract,
+  enterRaffleContract,
+  saveRaffleContract,
+} from '@domain/raffles/contracts';
 import { raffleCollection, type Raffle } from '@domain/raffles/raffle';
 import { raffleEntryCollection } from '@domain/raffles/raffleEntry';
 import type { Dependencies } from '@server/lib/dependencies';
@@ -35,6 +40,7 @@ export async function createRaffleServer(
         closesAt: raffle.closesAt.toISOString(),
         ...changes,
       }),
+    deleteRaffle: () => server.callFunction(deleteRaffleContract, admin, { raffleId }),
     drawRaffle: () => server.callFunction(drawRaffleContract, admin, { raffleId }),
     readRaffle: () => server.readDocument(raffleCollection, raffleId),
     readEntries: () => server.readCollection(raffleEntryCollection),

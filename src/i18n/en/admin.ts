@@ -100,6 +100,7 @@ export const admin = {
       admin_granted: 'Made admin',
       admin_removed: 'Admin role removed',
       raffle_saved: 'Raffle saved',
+      raffle_deleted: 'Raffle deleted',
       raffle_drawn: 'Raffle drawn',
       job_removed: 'Job removed',
       business_saved: 'Business saved',

@@ -30,7 +30,7 @@ export const raffles = {
   noEntries: { title: 'No entries yet', message: 'Enter a raffle and follow its result here.' },
   notFound: {
     title: 'Raffle not found',
-    message: 'The link may be wrong, or the raffle may be for VIP members.',
+    message: 'It may have been deleted, or it may be for VIP members.',
   },
   detail: {
     title: 'Raffle',
@@ -92,6 +92,12 @@ export const raffles = {
     excluded_one: '{{count}} entry was left out because it no longer met the rules.',
     excluded_other: '{{count, number}} entries were left out because they no longer met the rules.',
   },
+  deletion: {
+    action: 'Delete raffle',
+    title: 'Delete this raffle?',
+    message: 'Nobody has entered “{{title}}”. It will disappear for everyone, and this can’t be undone.',
+    done: 'Raffle deleted',
+  },
   form: {
     newTitle: 'New raffle',
     editTitle: 'Edit raffle',
@@ -126,6 +132,7 @@ export const raffles = {
     raffle_closed: 'Entries for this raffle have closed.',
     raffle_still_open: 'You can draw once entries have closed.',
     raffle_drawn: 'This raffle has been drawn, so it can’t be changed.',
+    raffle_has_entries: 'A member has entered this raffle, so it can’t be deleted.',
     raffle_terms_locked:
       'Members have already entered, so the type, event and VIP setting are fixed, and the entry limit can’t go down.',
     raffle_ticket_required: 'You need a ticket for the event to take part.',

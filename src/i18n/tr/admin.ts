@@ -102,6 +102,7 @@ export const admin: Catalogue['admin'] = {
       admin_granted: 'Yönetici yapıldı',
       admin_removed: 'Yöneticilikten çıkarıldı',
       raffle_saved: 'Çekiliş kaydedildi',
+      raffle_deleted: 'Çekiliş silindi',
       raffle_drawn: 'Çekiliş yapıldı',
       job_removed: 'İlan kaldırıldı',
       business_saved: 'İşletme kaydedildi',

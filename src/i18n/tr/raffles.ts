@@ -29,7 +29,7 @@ export const raffles: Catalogue['raffles'] = {
   noEntries: { title: 'Henüz katılımın yok', message: 'Bir çekilişe katıl, sonucunu buradan takip et.' },
   notFound: {
     title: 'Çekiliş bulunamadı',
-    message: 'Bağlantı hatalı ya da çekiliş VIP üyelere özel olabilir.',
+    message: 'Çekiliş silinmiş ya da VIP üyelere özel olabilir.',
   },
   detail: {
     title: 'Çekiliş',
@@ -95,6 +95,12 @@ export const raffles: Catalogue['raffles'] = {
     excluded_one: '{{count}} katılım, kuralları artık karşılamadığı için kuraya alınmadı.',
     excluded_other: '{{count, number}} katılım, kuralları artık karşılamadığı için kuraya alınmadı.',
   },
+  deletion: {
+    action: 'Çekilişi sil',
+    title: 'Çekiliş silinsin mi?',
+    message: '“{{title}}” çekilişine kimse katılmadı. Herkes için kaldırılacak; bu işlem geri alınamaz.',
+    done: 'Çekiliş silindi',
+  },
   form: {
     newTitle: 'Yeni çekiliş',
     editTitle: 'Çekilişi düzenle',
@@ -108,14 +114,14 @@ export const raffles: Catalogue['raffles'] = {
     },
     event: 'Etkinlik',
     chooseEvent: 'Etkinlik seç',
-    noEvents: 'Yaklaşan etkinlik bulunamadı. Yalnızca yayınlanmış etkinlikler listelenir.',
+    noEvents: 'Yaklaşan etkinlik bulunamadı. Yalnızca yayımlanmış etkinlikler listelenir.',
     maxEntriesPerMember: 'Üye başına katılım hakkı',
     draw: 'Kura',
     closesAtHint: '{{city}} saatiyle.',
     closesAtEditHint: '{{city}} saatiyle. Geçmiş bir zaman seçersen katılım hemen kapanır.',
     winnerCount: 'Kazanan sayısı',
-    publish: 'Yayınla',
-    published: 'Çekiliş yayınlandı',
+    publish: 'Yayımla',
+    published: 'Çekiliş yayımlandı',
     closeEarly: {
       title: 'Katılım şimdi kapatılsın mı?',
       message: 'Seçtiğin zaman geçtiği için artık kimse katılamayacak.',
@@ -129,6 +135,7 @@ export const raffles: Catalogue['raffles'] = {
     raffle_closed: 'Bu çekilişe katılım kapandı.',
     raffle_still_open: 'Kurayı, katılım kapandıktan sonra çekebilirsin.',
     raffle_drawn: 'Bu çekiliş sonuçlandığı için değiştirilemez.',
+    raffle_has_entries: 'Katılan bir üye olduğu için bu çekiliş silinemez.',
     raffle_terms_locked:
       'Katılan üyeler olduğu için tür, etkinlik ve VIP ayarı değiştirilemez; katılım hakkı azaltılamaz.',
     raffle_ticket_required: 'Çekilişte yer almak için etkinliğe biletin olmalı.',

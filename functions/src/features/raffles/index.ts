@@ -1,5 +1,6 @@
 import {
   countRaffleEntriesContract,
+  deleteRaffleContract,
   DRAW_TIMEOUT_SECONDS,
   drawRaffleContract,
   enterRaffleContract,
@@ -12,6 +13,7 @@ import { deleteAllPages, readAllPages } from '@server/lib/firestore';
 
 import { closeRaffles } from './closeRaffles';
 import { countRaffleEntries } from './countRaffleEntries';
+import { deleteRaffle } from './deleteRaffle';
 import { drawRaffle } from './drawRaffle';
 import { enterRaffle } from './enterRaffle';
 import { saveRaffle } from './saveRaffle';
@@ -22,6 +24,7 @@ export { prepareWelcomeEntry } from './prepareWelcomeEntry';
 export const rafflesFeature: ServerFeature = {
   callables: [
     implementCallable(saveRaffleContract, saveRaffle),
+    implementCallable(deleteRaffleContract, deleteRaffle),
     implementCallable(enterRaffleContract, enterRaffle),
     implementCallable(countRaffleEntriesContract, countRaffleEntries),
     implementCallable(drawRaffleContract, drawRaffle, {

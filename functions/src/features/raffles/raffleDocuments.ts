@@ -16,6 +16,10 @@ export async function readRaffle(
   return raffle;
 }
 
+export function assertNotDrawn({ id, status }: Raffle): void {
+  if (status === 'drawn') throw createRefusal('raffle_drawn', `Raffle ${id} has been drawn.`);
+}
+
 export async function hasMatch<Model extends StoredDocument>(
   firestore: Firestore,
   transaction: Transaction,

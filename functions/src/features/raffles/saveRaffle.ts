@@ -9,7 +9,7 @@ import type { Handler, HandlerInput } from '@server/lib/callable';
 import { getCollection, getReference } from '@server/lib/firestore';
 import { createRefusal } from '@server/lib/refusal';
 
-import { hasMatch } from './raffleDocuments';
+import { assertNotDrawn, hasMatch } from './raffleDocuments';
 
 type RaffleFields = Omit<HandlerInput<typeof saveRaffleContract>, 'raffleId' | 'requestId'>;
 
@@ -29,7 +29,7 @@ async function assertEditAllowed(
   raffle: Raffle,
   fields: RaffleFields,
 ): Promise<void> {
-  if (raffle.status === 'drawn') throw createRefusal('raffle_drawn', `Raffle ${raffle.id} has been drawn.`);
+  assertNotDrawn(raffle);
   const hasChangedTerms =
     fields.kind !== raffle.kind ||
     fields.eventId !== raffle.eventId ||

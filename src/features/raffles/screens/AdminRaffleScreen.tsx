@@ -18,6 +18,7 @@ import { openScreen } from '@/lib/routes/navigation';
 import { countRaffleEntriesContract } from '@domain/raffles/contracts';
 import { getRaffleStatus, type Raffle } from '@domain/raffles/raffle';
 
+import { DeleteRaffleButton } from '../components/DeleteRaffleButton';
 import { DrawFooter } from '../components/DrawFooter';
 import { DrawResult } from '../components/DrawResult';
 import { RaffleCover } from '../components/RaffleCover';
@@ -27,25 +28,33 @@ import { RaffleRules } from '../components/RaffleRules';
 
 const STATUS_TONES = { open: 'success', closed: 'warning', drawn: 'neutral' } as const;
 
-function EntryCounts({ raffleId }: { raffleId: string }): ReactNode {
+/** The entry counts, and the delete action while they are zero. */
+function EntrySummary({ raffle }: { raffle: Raffle }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const result = useCallableQuery(countRaffleEntriesContract, { raffleId }, useCurrentTime().toISOString());
+  const result = useCallableQuery(
+    countRaffleEntriesContract,
+    { raffleId: raffle.id },
+    useCurrentTime().toISOString(),
+  );
   const counts = result.value;
   if (counts === undefined) return <LoadPlaceholder state={result} cardCount={1} />;
   return (
-    <Row>
-      {(['entryCount', 'memberCount'] as const).map((countName) => (
-        <Card key={countName} style={layoutStyles.fill}>
-          <View accessible>
-            <AppText variant="figure">{formatNumber(counts[countName])}</AppText>
-            <AppText variant="caption" color="textMuted">
-              {t(`raffles.admin.${countName}`)}
-            </AppText>
-          </View>
-        </Card>
-      ))}
-    </Row>
+    <>
+      <Row>
+        {(['entryCount', 'memberCount'] as const).map((countName) => (
+          <Card key={countName} style={layoutStyles.fill}>
+            <View accessible>
+              <AppText variant="figure">{formatNumber(counts[countName])}</AppText>
+              <AppText variant="caption" color="textMuted">
+                {t(`raffles.admin.${countName}`)}
+              </AppText>
+            </View>
+          </Card>
+        ))}
+      </Row>
+      {counts.entryCount === 0 && <DeleteRaffleButton raffle={raffle} />}
+    </>
   );
 }
 
@@ -73,7 +82,7 @@ function AdminRaffle({ raffle }: { raffle: Raffle }): ReactNode {
           {raffle.vipOnly && <VipBadge />}
           <Badge label={t(`raffles.admin.statuses.${status}`)} tone={STATUS_TONES[status]} />
         </RaffleCover>
-        {draw === null ? <EntryCounts raffleId={raffleId} /> : <DrawResult raffleId={raffleId} draw={draw} />}
+        {draw === null ? <EntrySummary raffle={raffle} /> : <DrawResult raffleId={raffleId} draw={draw} />}
         <RaffleFacts raffle={raffle} />
         <RaffleRules raffle={raffle} />
       </ScrollContent>
