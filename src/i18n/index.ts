@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { setDocumentLanguage } from '@/platform/documentLanguage';
 import type { Locale } from '@domain/locale';
 
 import { en, type Catalogue } from './en';
@@ -16,6 +17,7 @@ declare module 'i18next' {
 }
 
 export async function initializeTranslations(locale: Locale): Promise<void> {
+  i18next.on('languageChanged', setDocumentLanguage);
   await i18next.use(initReactI18next).init({
     lng: locale,
     resources: { en: { translation: en }, tr: { translation: tr } },
