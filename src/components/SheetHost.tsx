@@ -19,7 +19,10 @@ function SheetPanel({ title, onClose, children, isHidden }: SheetContent & { isH
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.panel, { marginTop: top + sizes.bar }, isHidden && layoutStyles.hidden]}>
+    <View
+      onAccessibilityEscape={onClose}
+      style={[styles.panel, { marginTop: top + sizes.bar }, isHidden && layoutStyles.hidden]}
+    >
       <Row style={styles.header}>
         <AppText role="heading" variant="heading" style={layoutStyles.fill}>
           {title}

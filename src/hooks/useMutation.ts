@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { useIsOffline } from '@/lib/connection';
 import { ConnectionError, describeError, RefusalError } from '@/lib/errors';
@@ -44,8 +45,11 @@ export function useMutation<Arguments extends unknown[]>(
     runAction(args)
       .catch((error: unknown) => {
         if (!(error instanceof RefusalError)) logError('A user action', error);
-        setErrorMessage(describeError(error));
-        if (errorDisplay === 'toast') showToast(describeError(error), 'error');
+        const message = describeError(error);
+        setErrorMessage(message);
+        if (errorDisplay === 'toast') showToast(message, 'error');
+        // iOS has no live regions, so VoiceOver would not read an inline error.
+        else if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
       })
       .finally(() => {
         isRunningRef.current = false;
