@@ -16,6 +16,14 @@ function assertComplete(
   }
 }
 
+/** Universal links and passkeys work only over HTTPS. */
+function parseLinkOrigin(text: string): string {
+  const url = URL.canParse(text) ? new URL(text) : null;
+  if (url?.protocol !== 'https:')
+    throw new Error(`EXPO_PUBLIC_LINK_ORIGIN must be an https:// URL; received "${text}".`);
+  return url.origin;
+}
+
 export function parseEnvironment(environment: Record<SettingName, unknown>): {
   firebaseOptions: FirebaseOptions;
   settings: AppSettings;
@@ -29,7 +37,7 @@ export function parseEnvironment(environment: Record<SettingName, unknown>): {
       appId: environment.EXPO_PUBLIC_FIREBASE_APP_ID,
     },
     settings: {
-      linkOrigin: new URL(environment.EXPO_PUBLIC_LINK_ORIGIN).origin,
+      linkOrigin: parseLinkOrigin(environment.EXPO_PUBLIC_LINK_ORIGIN),
       functionsOrigin: `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`,
       supportEmail: environment.EXPO_PUBLIC_SUPPORT_EMAIL,
     },
