@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState, type AppStateStatus } from 'react-native';
 import { create } from 'zustand';
 
 import type { Unsubscribe } from './backend/backend';
@@ -37,8 +38,23 @@ function handleNetworkState({ isConnected = true }: NetworkState): void {
   useConnectionStore.setState({ hasNetwork: isConnected });
 }
 
-export function watchNetwork(): Unsubscribe {
-  const subscription = addNetworkStateListener(handleNetworkState);
+function refreshNetworkState(): void {
   runInBackground('Reading the network state', getNetworkStateAsync().then(handleNetworkState));
-  return () => subscription.remove();
+}
+
+/** A suspended app misses network events, and its streams are in backoff when it resumes. */
+function handleAppState(appState: AppStateStatus): void {
+  if (appState !== 'active') return;
+  const { hasNetwork, isServerReachable } = useConnectionStore.getState();
+  if (hasNetwork && !isServerReachable) retryConnection();
+  refreshNetworkState();
+}
+
+export function watchNetwork(): Unsubscribe {
+  const subscriptions = [
+    addNetworkStateListener(handleNetworkState),
+    AppState.addEventListener('change', handleAppState),
+  ];
+  refreshNetworkState();
+  return () => subscriptions.forEach((subscription) => subscription.remove());
 }

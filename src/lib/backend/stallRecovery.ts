@@ -8,11 +8,11 @@ const STALL_TIMEOUT_MS = 10_000;
  * A reset when a listener stays unanswered either reconnects or reveals the outage.
  */
 export function addStallRecovery(backend: Backend): Backend {
-  let lastResetMs = 0;
+  let lastResetMs = -Infinity;
 
   function resetConnection(): void {
-    if (Date.now() - lastResetMs < STALL_TIMEOUT_MS) return;
-    lastResetMs = Date.now();
+    if (performance.now() - lastResetMs < STALL_TIMEOUT_MS) return;
+    lastResetMs = performance.now();
     runInBackground('Resetting a stalled connection', backend.resetConnection());
   }
 
