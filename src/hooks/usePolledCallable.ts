@@ -1,4 +1,6 @@
 import { callFunction } from '@/lib/backend/callFunction';
+import { runInBackground } from '@/lib/logging';
+import { getMember } from '@/lib/session/sessionStore';
 import { readCachedResult, writeCachedResult } from '@/lib/storage/resultCache';
 import type { CallableContract, CallableRequest, CallableResponse } from '@domain/callable';
 
@@ -18,8 +20,11 @@ export function usePolledCallable<Contract extends CallableContract>(
     intervalMs,
     cachedValue: readCachedResult(cacheKey, contract.output) as CallableResponse<Contract> | undefined,
     async fetchValue() {
+      const memberId = getMember()?.id;
       const output = await callFunction(contract, input);
-      await writeCachedResult(cacheKey, output);
+      // The response can arrive after another member has signed in.
+      if (getMember()?.id === memberId)
+        runInBackground(`Caching ${cacheKey}`, writeCachedResult(cacheKey, output));
       return output;
     },
   });

@@ -28,13 +28,6 @@ export function getLocale(): Locale {
   );
 }
 
-async function uploadLocale(): Promise<void> {
-  const locale = getLocale();
-  if (isAuthenticated() && !isOffline() && getMember()?.locale !== locale) {
-    await callFunction(updateProfileContract, { locale });
-  }
-}
-
 export function changeLocale(locale: Locale): void {
   runInBackground('Storing the locale', localeChoice.setValue({ locale, isSynced: false }));
 }
@@ -42,6 +35,20 @@ export function changeLocale(locale: Locale): void {
 /** Keeps i18next and the member document, which sets the language of mail and pushes, on `getLocale()`. */
 export function watchLocale(): Unsubscribe {
   let previousState = '';
+  /** Sent to the server, and not yet seen on the member document. */
+  let uploadedLocale: Locale | undefined;
+
+  async function syncLocale(locale: Locale, memberLocale: Locale | undefined): Promise<void> {
+    if (uploadedLocale === memberLocale) uploadedLocale = undefined;
+    if (locale === memberLocale) {
+      // An earlier choice that is still in flight would overwrite this one.
+      if (uploadedLocale === undefined) await localeChoice.setValue({ locale, isSynced: true });
+    } else if (isAuthenticated() && !isOffline()) {
+      uploadedLocale = locale;
+      await callFunction(updateProfileContract, { locale });
+    }
+  }
+
   function applyLocale(): void {
     const locale = getLocale();
     const memberLocale = getMember()?.locale;
@@ -49,10 +56,7 @@ export function watchLocale(): Unsubscribe {
     if (state === previousState) return;
     previousState = state;
     if (i18next.language !== locale) runInBackground('Changing the language', i18next.changeLanguage(locale));
-    runInBackground(
-      'Syncing the locale',
-      memberLocale === locale ? localeChoice.setValue({ locale, isSynced: true }) : uploadLocale(),
-    );
+    runInBackground('Syncing the locale', syncLocale(locale, memberLocale));
   }
   const subscriptions = [useDeviceStorage, useSessionStore, useConnectionStore].map((store) =>
     store.subscribe(applyLocale),

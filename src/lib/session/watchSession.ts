@@ -1,6 +1,6 @@
 import { getCapabilitiesContract } from '@domain/capabilities/contracts';
 import type { StoredDocument } from '@domain/collection';
-import { memberCollection } from '@domain/members/member';
+import { memberCollection, type Member } from '@domain/members/member';
 
 import type { Unsubscribe } from '../backend/backend';
 import { callFunction } from '../backend/callFunction';
@@ -9,6 +9,7 @@ import { retryConnection, useConnectionStore } from '../connection';
 import { logError, runInBackground } from '../logging';
 import { getServices } from '../services';
 import { eraseDurableValues, eraseMemberCaches } from '../storage/memberStorage';
+import { eraseCachedResults } from '../storage/resultCache';
 import { signOut } from './sessionActions';
 import { getMember, storedMember, useSessionStore } from './sessionStore';
 
@@ -21,10 +22,21 @@ function setServerReachable(isServerReachable: boolean): void {
   useConnectionStore.setState({ isServerReachable });
 }
 
+function isActiveAdmin(member: Member | null): boolean {
+  return member?.role === 'admin' && member.status === 'active';
+}
+
 async function applyMemberDocument(userId: string, document: StoredDocument | null): Promise<void> {
   if (document === null) await Promise.all([signOut(), eraseDurableValues(userId)]);
   const member = parseDocument(memberCollection, document);
-  if (member !== null) await Promise.all([eraseMemberCaches(userId), storedMember.setValue(member)]);
+  if (member === null) return;
+  // An admin's cached results hold other members' email addresses, orders and reports.
+  const isDemoted = isActiveAdmin(getMember()) && !isActiveAdmin(member);
+  await Promise.all([
+    isDemoted ? eraseCachedResults() : Promise.resolve(),
+    eraseMemberCaches(userId),
+    storedMember.setValue(member),
+  ]);
 }
 
 /** This listener also tells whether the server is reachable. */

@@ -19,6 +19,14 @@ export function readCachedResult<Value>(cacheKey: string, schema: z.ZodType<Valu
   return defineResultEntry(cacheKey, schema).getValue();
 }
 
+function removeResult(cacheKey: string): Promise<void> {
+  return defineResultEntry(cacheKey, z.unknown()).removeValue();
+}
+
+export async function eraseCachedResults(): Promise<void> {
+  await Promise.all([...recentCacheKeys.getValue().map(removeResult), recentCacheKeys.removeValue()]);
+}
+
 /** Evicts the least recently written results. */
 export async function writeCachedResult(cacheKey: string, value: unknown): Promise<void> {
   const cacheKeys = [...new Set([cacheKey, ...recentCacheKeys.getValue()])];
@@ -26,6 +34,6 @@ export async function writeCachedResult(cacheKey: string, value: unknown): Promi
   await Promise.all([
     defineResultEntry(cacheKey, z.unknown()).setValue(value),
     recentCacheKeys.setValue(cacheKeys),
-    ...evictedKeys.map((evictedKey) => defineResultEntry(evictedKey, z.unknown()).removeValue()),
+    ...evictedKeys.map(removeResult),
   ]);
 }
