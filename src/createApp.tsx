@@ -5,11 +5,12 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { AppFrame } from '@/components/AppFrame';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { StartupFailure } from '@/components/StartupFailure';
 import { initializeTranslations } from '@/i18n';
 import { runAfterPaint } from '@/lib/afterPaint';
 import { watchNetwork } from '@/lib/connection';
 import { getLocale, watchLocale } from '@/lib/locale';
-import { runInBackground } from '@/lib/logging';
+import { logError, runInBackground } from '@/lib/logging';
 import { setServices, type AppServices } from '@/lib/services';
 import { watchSession } from '@/lib/session/watchSession';
 import { loadDeviceStorage } from '@/lib/storage/deviceStorage';
@@ -21,7 +22,6 @@ import { InputProviders } from '@/platform/InputProviders';
 function useWatchers(isReady: boolean): void {
   useEffect(() => {
     if (!isReady) return undefined;
-    hideSplashScreen();
     let stopFunctions: (() => void)[] = [];
     const cancelStart = runAfterPaint(
       () => (stopFunctions = [watchNetwork(), watchLocale(), watchSession()]),
@@ -33,6 +33,17 @@ function useWatchers(isReady: boolean): void {
   }, [isReady]);
 }
 
+type StartupStatus = 'loading' | 'ready' | 'failed';
+
+/** Without its storage the app must not open: it would skip the lock and overwrite unsynced work. */
+async function prepareApp(): Promise<StartupStatus> {
+  const [storage, fonts] = await Promise.allSettled([loadDeviceStorage(), loadFonts()]);
+  if (fonts.status === 'rejected') logError('Loading fonts', fonts.reason);
+  if (storage.status === 'rejected') logError('Loading the device storage', storage.reason);
+  await initializeTranslations(getLocale());
+  return storage.status === 'fulfilled' ? 'ready' : 'failed';
+}
+
 export interface AppProps {
   /** Shown until the device storage has been read. */
   placeholder?: ReactNode;
@@ -40,33 +51,29 @@ export interface AppProps {
 
 export function createApp(services: AppServices): ComponentType<AppProps> {
   setServices(services);
-  const startup = Promise.all([loadDeviceStorage(), loadFonts()]).finally(() =>
-    initializeTranslations(getLocale()),
-  );
+  const startup = prepareApp();
 
   return function MimozaApp({ placeholder }: AppProps): ReactNode {
-    const [isReady, setIsReady] = useState(false);
-    useEffect(
-      () =>
-        runInBackground(
-          'Start-up',
-          startup.finally(() => setIsReady(true)),
-        ),
-      [],
-    );
-    useWatchers(isReady);
+    const [status, setStatus] = useState<StartupStatus>('loading');
+    useEffect(() => runInBackground('Start-up', startup.then(setStatus)), []);
+    useEffect(() => {
+      if (status !== 'loading') hideSplashScreen();
+    }, [status]);
+    useWatchers(status === 'ready');
 
     return (
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <InputProviders>
           <StatusBar style="light" />
           <AppFrame>
-            {isReady ? (
+            {status === 'loading' && placeholder}
+            {status === 'failed' && (
+              <StartupFailure onRetry={() => runInBackground('Start-up', prepareApp().then(setStatus))} />
+            )}
+            {status === 'ready' && (
               <ErrorBoundary>
                 <AppShell />
               </ErrorBoundary>
-            ) : (
-              placeholder
             )}
           </AppFrame>
         </InputProviders>

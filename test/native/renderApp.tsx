@@ -34,11 +34,15 @@ export function createBackend(member: Member | null) {
   return backend;
 }
 
+export function mountApp(backend: FakeBackend, serviceOverrides: Partial<AppServices> = {}) {
+  const App = createApp({ ...createServices(backend, TEST_SETTINGS), ...serviceOverrides });
+  render(<App />);
+}
+
 /** Launches the whole app with its production services on `backend`, and waits until it has connected. */
 export async function renderApp(backend: FakeBackend, serviceOverrides: Partial<AppServices> = {}) {
   const subscribeToAuth = jest.spyOn(backend, 'subscribeToAuth').mockClear();
-  const App = createApp({ ...createServices(backend, TEST_SETTINGS), ...serviceOverrides });
-  render(<App />);
+  mountApp(backend, serviceOverrides);
   await waitFor(() => expect(subscribeToAuth).toHaveBeenCalled(), { timeout: 120_000 });
   await act(async () => undefined);
 }

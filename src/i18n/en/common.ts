@@ -49,6 +49,9 @@ export const common = {
     loadTitle: 'This didn’t load',
     crashTitle: 'Something went wrong',
     crashMessage: 'This screen couldn’t be shown. Your tickets and messages are safe.',
+    storageTitle: 'Mimoza couldn’t open',
+    storageMessage:
+      'We couldn’t read what’s saved on this device. Free up some space or restart it, then try again.',
     otherAccount: 'That notification was for another account.',
   },
   validation: {

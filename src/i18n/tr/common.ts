@@ -51,6 +51,9 @@ export const common: Catalogue['common'] = {
     loadTitle: 'Yüklenemedi',
     crashTitle: 'Bir şeyler ters gitti',
     crashMessage: 'Bu ekran açılamadı. Biletlerin ve mesajların güvende.',
+    storageTitle: 'Mimoza açılamadı',
+    storageMessage:
+      'Bu cihazdaki kayıtları okuyamadık. Biraz yer aç ya da cihazı yeniden başlat, sonra tekrar dene.',
     otherAccount: 'Bu bildirim başka bir hesaba ait.',
   },
   validation: {

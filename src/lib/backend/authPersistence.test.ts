@@ -64,6 +64,12 @@ test('restores the session at an offline launch, and removes it at sign-out', as
   expect(mockKeychain.size).toBe(0);
 });
 
+test('restores the session while AsyncStorage is full', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+  expect((await launchAuth()).currentUser?.uid).toBe('selin');
+});
+
 test('discards a session that an earlier installation left in the keychain', async () => {
   await AsyncStorage.clear();
   expect((await launchAuth()).currentUser).toBeNull();

@@ -7,6 +7,7 @@ import {
 import { getReactNativePersistence, type Persistence, type ReactNativeAsyncStorage } from 'firebase/auth';
 import { z } from 'zod';
 
+import { runInBackground } from '../logging';
 import { defineDeviceValue, type StoredValue } from '../storage/storedValue';
 
 declare module 'firebase/auth' {
@@ -34,7 +35,8 @@ export function createAuthPersistence(): Persistence {
       defineWriteMarker(key).getValue() ? getItemAsync(encodeKey(key), options) : null,
     async setItem(key, value) {
       await setItemAsync(encodeKey(key), value, options);
-      await defineWriteMarker(key).setValue(true);
+      // A rejection would make Auth discard this persistence, so a full AsyncStorage would end the session.
+      runInBackground('Marking a keychain item', defineWriteMarker(key).setValue(true));
     },
     removeItem: (key) => deleteItemAsync(encodeKey(key), options),
   });

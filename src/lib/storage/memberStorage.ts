@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import { getMember } from '../session/sessionStore';
-import { removeEntries } from './deviceStorage';
+import { CACHE_KEY_PREFIX, removeEntries } from './deviceStorage';
 import { createStoredValue, type StoredValue } from './storedValue';
 
 function getMemberKey(scope: 'cache' | 'durable', name: string): string | null {
@@ -28,7 +28,7 @@ export function defineDurableMemberValue<Value>(
 }
 
 export function eraseMemberCaches(retainedMemberId: string | null = null): Promise<void> {
-  return removeEntries((key) => key.startsWith('cache/') && key.split('/')[1] !== retainedMemberId);
+  return removeEntries((key) => key.startsWith(CACHE_KEY_PREFIX) && key.split('/')[1] !== retainedMemberId);
 }
 
 export function eraseDurableValues(memberId: string): Promise<void> {
