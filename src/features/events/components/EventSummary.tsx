@@ -13,8 +13,14 @@ export function EventSummary({ event }: { event: ClubEvent }): ReactNode {
   const { startDateTime } = useEventText(event);
   return (
     <CoverArt seed={event.id} imageUrl={event.coverUrl} fade="scrim" style={[cardStyles.frame, styles.cover]}>
-      <AppText variant="heading">{event.title}</AppText>
-      <AppText variant="caption" color="textSecondary">{`${startDateTime} · ${event.venueName}`}</AppText>
+      <AppText variant="heading" numberOfLines={2}>
+        {event.title}
+      </AppText>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={2}
+      >{`${startDateTime} · ${event.venueName}`}</AppText>
     </CoverArt>
   );
 }

@@ -32,6 +32,9 @@ import { hasEventEnded, type ClubEvent } from '@domain/events/event';
 import { EventLoader } from '../components/EventLoader';
 import { useEventText } from '../core/useEventText';
 
+/** In display type, a longer title would cover the artwork on a small phone. */
+const MAX_DISPLAY_TITLE_LENGTH = 48;
+
 function EventDetail({ event, renderSlot }: { event: ClubEvent; renderSlot: RenderSlot }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -68,7 +71,10 @@ function EventDetail({ event, renderSlot }: { event: ClubEvent; renderSlot: Rend
               <VipBadge />
             </Row>
           )}
-          <AppText role="heading" variant="display">
+          <AppText
+            role="heading"
+            variant={event.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+          >
             {event.title}
           </AppText>
         </CoverArt>
