@@ -17,7 +17,7 @@ export function hasFewSeats(event: ClubEvent): boolean {
 }
 
 /** `reserved`: seats remain, but holds or the waitlist have a claim on all of them. */
-export type Availability = 'draft' | 'cancelled' | 'ended' | 'sold_out' | 'reserved' | 'available';
+type Availability = 'draft' | 'cancelled' | 'ended' | 'sold_out' | 'reserved' | 'available';
 
 export function getAvailability(event: ClubEvent, now: Date): Availability {
   if (event.status !== 'published') return event.status;

@@ -89,7 +89,7 @@ export function isShortMapLink(input: string): boolean {
 }
 
 /** Six decimals are about 10 cm. The result never has a decimal comma or an exponent. */
-export function formatDegrees(degrees: number): string {
+function formatDegrees(degrees: number): string {
   return String(Number(degrees.toFixed(6)));
 }
 

@@ -1,7 +1,7 @@
 import { idSchema } from '../fields';
 import { QR_TOKEN_LENGTH, type Ticket } from './ticket';
 
-export interface QrContent {
+interface QrContent {
   ticketId: string;
   qrToken: string;
 }

@@ -33,6 +33,11 @@ jest.mock('react-native-webview', () => ({ WebView: require('react-native').View
 
 const UNPAID_ORDER = { status: 'created', checkoutUrl: 'https://pay.example/1' } as const;
 
+// A running clock would update the countdown outside `act`.
+beforeEach(() => {
+  jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime());
+});
+
 async function openEvent(priceMinor: number) {
   const member = buildMember();
   const event = buildEvent({ priceMinor });

@@ -6,6 +6,7 @@ import { buildOrder } from '@dev/seed/orderFactory';
 import { getGuestListChangesContract, getGuestListPageContract } from '@domain/checkIn/contracts';
 import { getEventStatisticsContract } from '@domain/dashboard/contracts';
 import { eventCollection } from '@domain/events/event';
+import { createProfile, profileCollection } from '@domain/members/member';
 import {
   cancelEventContract,
   getRefundProgressContract,
@@ -101,4 +102,16 @@ test('keeps a message that the server refuses, and shows the reason', async () =
 
   expect(await screen.findByText('Nobody holds a ticket for this event yet.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Doors open at seven.')).toBeOnTheScreen();
+});
+
+test('a VIP buyer’s order shows her crown', async () => {
+  const backend = await renderScreen('EventOrders');
+  const buyer = buildMember({ firstName: 'Elif', tier: 'vip' });
+  await act(async () => {
+    backend.setDocuments(profileCollection, [createProfile(buyer)]);
+    backend.setDocuments(orderCollection, [buildOrder({ ...params, memberId: buyer.id })]);
+  });
+
+  await screen.findByText('Elif');
+  expect(screen.getAllByTestId('vip-crown', { includeHiddenElements: true })).toHaveLength(1);
 });
