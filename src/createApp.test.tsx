@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 
+import type { AppProps } from '@/createApp';
+import { createLauncher } from '@/createLauncher';
 import { lockPreference } from '@/features/lock';
 import { en } from '@/i18n/en';
 import { useConnectionStore } from '@/lib/connection';
@@ -8,8 +11,9 @@ import { changeLocale } from '@/lib/locale';
 import { openScreen, openTab } from '@/lib/routes/navigation';
 import { signOut } from '@/lib/session/sessionActions';
 import { writeEntry } from '@/lib/storage/deviceStorage';
-import { buildMember } from '@dev/seed/factories';
+import { buildEvent, buildMember } from '@dev/seed/factories';
 import { getEventStatisticsContract } from '@domain/dashboard/contracts';
+import { eventCollection } from '@domain/events/event';
 import { memberCollection, type Member } from '@domain/members/member';
 import { formatMemberNumber } from '@domain/members/memberNumber';
 import { updateProfileContract } from '@domain/profile/contracts';
@@ -60,6 +64,26 @@ async function pressButton(name: string | RegExp) {
 }
 
 afterEach(restoreStorage);
+
+test('a recreated Android activity reuses the loaded app and shows no stale launch ticket', async () => {
+  const { backend } = await launchAs();
+  await act(async () =>
+    backend.setDocuments(eventCollection, [buildEvent({ id: SAMPLE_IDS.eventId, startsAt: new Date() })]),
+  );
+  screen.unmount();
+  const App = ({ placeholder }: AppProps) => <View testID="app">{placeholder}</View>;
+  const loadApp = jest.fn(async () => App);
+  const Launcher = createLauncher(loadApp);
+  render(<Launcher />);
+  await screen.findByTestId('app');
+  expect(screen.getByText(TICKET_REFERENCE, { includeHiddenElements: true })).toBeOnTheScreen();
+
+  screen.unmount();
+  render(<Launcher />);
+  await screen.findByTestId('app');
+  expect(screen.queryByText(TICKET_REFERENCE, { includeHiddenElements: true })).toBeNull();
+  expect(loadApp).toHaveBeenCalledTimes(1);
+});
 
 describe('device storage', () => {
   test('an unreadable cache entry is discarded, and the Wallet still opens offline', async () => {

@@ -51,7 +51,8 @@ export interface AppProps {
 
 export function createApp(services: AppServices): ComponentType<AppProps> {
   setServices(services);
-  const startup = prepareApp();
+  let startup = prepareApp();
+  const retryStartup = (): Promise<StartupStatus> => (startup = prepareApp());
 
   return function MimozaApp({ placeholder }: AppProps): ReactNode {
     const [status, setStatus] = useState<StartupStatus>('loading');
@@ -68,7 +69,7 @@ export function createApp(services: AppServices): ComponentType<AppProps> {
           <AppFrame>
             {status === 'loading' && placeholder}
             {status === 'failed' && (
-              <StartupFailure onRetry={() => runInBackground('Start-up', prepareApp().then(setStatus))} />
+              <StartupFailure onRetry={() => runInBackground('Start-up', retryStartup().then(setStatus))} />
             )}
             {status === 'ready' && (
               <ErrorBoundary>

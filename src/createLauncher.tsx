@@ -29,7 +29,15 @@ async function prepareLaunchTicket(): Promise<TicketText | null> {
  */
 export function createLauncher(loadApp: () => Promise<ComponentType<AppProps>>): ComponentType {
   runInBackground('Holding the splash screen', preventAutoHideAsync());
-  const launchTicket = prepareLaunchTicket();
+  let launchTicket = prepareLaunchTicket();
+  let loadedApp: ReturnType<typeof loadApp> | undefined;
+
+  /** Android mounts the root again in the same runtime when it recreates the activity, and Auth initialises only once. */
+  function loadAppOnce(): ReturnType<typeof loadApp> {
+    // By a later mount she may have signed out or turned the lock on.
+    launchTicket = Promise.resolve(null);
+    return (loadedApp ??= loadApp());
+  }
 
   return function Launcher(): ReactNode {
     const [ticketText, setTicketText] = useState<TicketText | null>();
@@ -39,7 +47,7 @@ export function createLauncher(loadApp: () => Promise<ComponentType<AppProps>>):
       if (ticketText === undefined) return undefined;
       if (ticketText !== null) hideSplashScreen();
       return runAfterPaint(() => {
-        loadApp().then(
+        loadAppOnce().then(
           (App) => setOutcome({ App }),
           (error: unknown) => setOutcome({ error }),
         );
