@@ -42,7 +42,7 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View style={layoutStyles.fill}>
-        <Row>
+        <Row isWrapping style={styles.titleLine}>
           <AppText
             variant="bodyStrong"
             color={tone === 'error' ? 'error' : 'textPrimary'}
@@ -76,6 +76,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
+  titleLine: { rowGap: 2 },
   row: {
     minHeight: 58,
     flexDirection: 'row',
