@@ -23,7 +23,7 @@ const CURRENCY_SYMBOLS: Partial<Record<Currency, string>> = {
 /** Accepted in a typed price, besides the code and the symbol. */
 const INFORMAL_SYMBOLS: Partial<Record<Currency, string>> = { TRY: 'TL', CAD: '$', AUD: '$' };
 
-export function getCurrencyExponent(currency: Currency): number {
+function getCurrencyExponent(currency: Currency): number {
   return NON_DEFAULT_EXPONENTS[currency] ?? 2;
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors, textStyles, type ColorName, type TextVariant } from '@/constants/theme';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;

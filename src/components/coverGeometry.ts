@@ -2,7 +2,7 @@ import { hashSeed } from '@domain/hash';
 
 export const COVER_WIDTH = 360;
 export const COVER_HEIGHT = 240;
-export const BLOSSOM_LAYER_COUNT = 4;
+const BLOSSOM_LAYER_COUNT = 4;
 
 const BRANCH_COUNT = 5;
 const BLOSSOMS_PER_BRANCH = 15;

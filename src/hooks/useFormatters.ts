@@ -6,7 +6,7 @@ import { formatUpperCase, LANGUAGE_TAGS, localeSchema, type Locale } from '@doma
 import { formatMoney, type Currency } from '@domain/money';
 import { formatDate, type DateStyle } from '@domain/time/dateFormats';
 
-export interface Formatters {
+interface Formatters {
   locale: Locale;
   deviceTimeZone: string;
   /** `timeZone` defaults to the device's. */

@@ -29,7 +29,7 @@ export interface TabDefinition<Name extends keyof TabParams> extends RouteDefini
   isPreferredAtLaunch?: () => boolean;
 }
 
-export interface CommunitySegment {
+interface CommunitySegment {
   name: CommunitySegmentName;
   labelKey: ParseKeys;
   /** The component puts `header` at the top of its own list. */

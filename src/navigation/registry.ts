@@ -7,7 +7,7 @@ import type { Audience } from './audience';
 import { NAVIGATION_MODULES } from './modules';
 import type { ComponentGetter, ScreenDefinition, TabDefinition } from './navigationModule';
 
-export type RegisteredScreen = ScreenDefinition<keyof StackParams> & { name: keyof StackParams };
+type RegisteredScreen = ScreenDefinition<keyof StackParams> & { name: keyof StackParams };
 export type RegisteredTab = TabDefinition<keyof TabParams> & { name: keyof TabParams };
 
 // Each module's type ties a name to its parameters. A list cannot keep that tie, hence the assertions.

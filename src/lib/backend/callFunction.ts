@@ -16,7 +16,7 @@ const refusalSchema = z.object({
   }),
 });
 
-export interface CallOptions {
+interface CallOptions {
   /** Applies to each attempt. */
   timeoutMs?: number;
   maxAttemptCount?: number;
