@@ -54,7 +54,7 @@ export const ENGLISH_LEGAL_PAGES: LegalPages = {
       },
       {
         heading: 'Who can see it',
-        body: 'Members see your first name, photo and VIP badge, and what you post. Anyone who opens your invite link sees your first name. Admins also see your email address, tickets and orders. Admins can’t open your conversations in the app; they see only a copy of a message that someone reports.',
+        body: 'Members see your first name, photo, member number and VIP badge, and what you post. Anyone who opens your invite link sees your first name. Admins also see your email address, tickets and orders. Admins can’t open your conversations in the app; they see only a copy of a message that someone reports.',
       },
       {
         heading: 'Where it is stored',

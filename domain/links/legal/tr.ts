@@ -55,7 +55,7 @@ export const TURKISH_LEGAL_PAGES: LegalPages = {
       },
       {
         heading: 'Kimler görebilir?',
-        body: 'Üyeler adını, fotoğrafını, VIP rozetini ve paylaştıklarını görür. Davet bağlantını açan herkes adını görür. Yöneticiler ayrıca e-posta adresini, biletlerini ve siparişlerini görür. Yöneticiler uygulamada sohbetlerini açamaz; yalnızca şikâyet edilen mesajın bir kopyasını görür.',
+        body: 'Üyeler adını, fotoğrafını, üye numaranı, VIP rozetini ve paylaştıklarını görür. Davet bağlantını açan herkes adını görür. Yöneticiler ayrıca e-posta adresini, biletlerini ve siparişlerini görür. Yöneticiler uygulamada sohbetlerini açamaz; yalnızca şikâyet edilen mesajın bir kopyasını görür.',
       },
       {
         heading: 'Nerede saklanır?',

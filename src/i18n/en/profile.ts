@@ -7,7 +7,7 @@ export const profile = {
     title: 'Edit profile',
     photo: 'Photo',
     firstName: 'First name',
-    visibility: 'Members see your first name and photo.',
+    visibility: 'Members see your first name, photo and member number.',
     emailVisibility: 'You sign in with this address. Only admins can see it.',
   },
   signOut: {

@@ -1,7 +1,7 @@
 import type { Catalogue } from '../en';
 
 export const profile: Catalogue['profile'] = {
-  memberSince: '{{date}} tarihinden beri üye',
+  memberSince: 'Üyelik: {{date}}',
   security: 'Giriş ve güvenlik',
   preferences: 'Tercihler',
   language: 'Dil',
@@ -9,7 +9,7 @@ export const profile: Catalogue['profile'] = {
     title: 'Profili düzenle',
     photo: 'Fotoğraf',
     firstName: 'Ad',
-    visibility: 'Üyeler adını ve fotoğrafını görür.',
+    visibility: 'Üyeler adını, fotoğrafını ve üye numaranı görür.',
     emailVisibility: 'Bu adresle giriş yapıyorsun. Yalnızca yöneticiler görebilir.',
   },
   signOut: {

@@ -33,7 +33,12 @@ export function MemberCard({ draft, action }: MemberCardProps): ReactNode {
       fade="scrim"
       style={[cardStyles.frame, cardStyles.highlighted, styles.card]}
     >
-      <Row>{isVip && <VipBadge />}</Row>
+      <Row>
+        {isVip && <VipBadge />}
+        <AppText variant="captionStrong" color="accentPale">
+          {t('common.memberNumber', { number: formatMemberNumber(id) })}
+        </AppText>
+      </Row>
       <Row gap="md">
         <Avatar name={firstName} photoUrl={photoUrl} size={56} />
         <Column gap="none" isFilling>
@@ -43,9 +48,6 @@ export function MemberCard({ draft, action }: MemberCardProps): ReactNode {
           <AppText variant="caption" color="textSecondary">
             {t('profile.memberSince', { date: formatDate(activatedAt ?? createdAt, 'monthYear') })}
           </AppText>
-          <AppText variant="captionStrong" color="accentPale">
-            {t('common.memberNumber', { number: formatMemberNumber(id) })}
-          </AppText>
         </Column>
         {action}
       </Row>
@@ -54,5 +56,5 @@ export function MemberCard({ draft, action }: MemberCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 176, justifyContent: 'space-between', padding: spacing.lg },
+  card: { minHeight: 176, gap: spacing.md, justifyContent: 'space-between', padding: spacing.lg },
 });
