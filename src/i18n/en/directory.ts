@@ -23,7 +23,7 @@ export const directory = {
       pending: 'Members will see this listing once an admin approves it.',
       hidden: 'An admin hid this listing.',
       withheld:
-        'This listing is hidden while its owner is suspended. It returns when she’s reinstated, unless you hide it.',
+        'Members don’t see this listing while its owner is suspended. It returns when she’s reinstated, unless you hide it.',
     },
   },
   notFound: { title: 'Business not found', message: 'This listing isn’t in the directory right now.' },

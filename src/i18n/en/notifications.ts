@@ -28,7 +28,7 @@ export const notifications = {
     events: 'Events',
     raffles: 'Raffles',
     chatPush: { title: 'Message notifications', detail: 'Except in muted chats' },
-    showsMessageText: { title: 'Show message text', detail: 'Anyone near your screen can read it' },
+    showsMessageText: { title: 'Show message text', detail: 'People nearby can read it' },
     eventsPush: { title: 'Push notifications', detail: 'Reminders and updates' },
     eventsMail: { title: 'Email', detail: 'Reminders and updates' },
     rafflesPush: { title: 'Push notifications', detail: 'Draw results' },

@@ -57,7 +57,7 @@ export const directory: Catalogue['directory'] = {
     summary: 'İşletme ekle, düzenle, gizle',
     create: 'Yeni işletme',
     chooseOwner: 'İşletme sahibini seç',
-    noOwner: 'Sahip seçmeden devam et',
+    noOwner: 'Sahip seçmeden ekle',
     noOwnerSummary: 'Yalnızca yöneticiler düzenleyebilir',
     hasListing: '{{name}} adına kayıtlı bir işletme zaten var.',
     approve: 'Onayla',

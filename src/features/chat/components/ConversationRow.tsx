@@ -51,11 +51,7 @@ export function ConversationRow({
             <AppText variant="bodyStrong" numberOfLines={1} style={layoutStyles.shrink}>
               {name}
             </AppText>
-            {isVip && (
-              <View>
-                <VipBadge />
-              </View>
-            )}
+            {isVip && <VipBadge />}
           </Row>
           <AppText variant="small" color={isUnread && !isMuted ? 'accent' : 'textMuted'}>
             {formatDay(conversation.lastActivityAt, 'list')}

@@ -22,6 +22,7 @@ import { useIsOffline } from '@/lib/connection';
 import { openPrivateConversation } from '@/lib/routes/privateConversation';
 import { useMember } from '@/lib/session/sessionStore';
 import type { Profile } from '@domain/members/member';
+import { formatMemberNumber } from '@domain/members/memberNumber';
 
 import { useBlockedMemberIds } from '../core/useBlocks';
 import { confirmBlockChange } from '../services/blockActions';
@@ -41,6 +42,9 @@ function MemberDetails({ profile, onReport }: { profile: Profile; onReport: () =
         <Avatar name={profile.firstName} photoUrl={profile.photoUrl} size={88} />
         <AppText variant="title" isCentered style={styles.name}>
           {profile.firstName}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {t('common.memberNumber', { number: formatMemberNumber(profile.id) })}
         </AppText>
         <Row>
           {profile.isVip && <VipBadge />}
