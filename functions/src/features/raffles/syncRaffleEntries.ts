@@ -1,4 +1,4 @@
-import { eachLimit } from 'async';
+import { mapLimit } from 'async';
 
 import { splitIntoChunks } from '@domain/arrays';
 import type { StoredDocument } from '@domain/collection';
@@ -28,7 +28,7 @@ export async function syncEntries(dependencies: Dependencies, raffle: Raffle): P
     status === 'drawn' ? { title, prize, result: 'lost' } : { title, prize };
   const query = buildEntriesByResultQuery(raffle.id, 'pending');
   const entries = await readProjections(firestore, query, drawEntrySchema.pick({ id: true }));
-  await eachLimit(
+  await mapLimit(
     splitIntoChunks(entries, WRITE_BATCH_SIZE),
     WRITE_CONCURRENCY,
     async (chunk: StoredDocument[]) => {
