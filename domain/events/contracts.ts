@@ -5,6 +5,7 @@ import {
   createIssue,
   createLineSchema,
   createParagraphSchema,
+  emptySchema,
   idSchema,
   isoInstantSchema,
   makeNullable,
@@ -61,3 +62,6 @@ export const saveEventContract = defineCallable({
     }),
   output: z.object({ eventId: idSchema }),
 });
+
+export const deleteEventDraftContract = defineCallable({
+ name: 'deleteEventDraft', access: 'admin', input: z.object({ eventId: idSchema }), output: emptySchema });

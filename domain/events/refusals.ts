@@ -10,6 +10,7 @@ export const eventsRefusals = {
   short_map_link: 'invalid-argument',
   event_not_found: 'not-found',
   event_cancelled: 'failed-precondition',
+  event_not_deletable: 'failed-precondition',
   event_ended: 'failed-precondition',
   capacity_below_sales: 'failed-precondition',
   pricing_locked: 'failed-precondition',

@@ -119,3 +119,12 @@ test('typing a new start date moves the end with it', async ({ openApp }) => {
   await expect(page.getByLabel(/^Ends.*date/)).toHaveValue('2037-04-11');
   await expect(page.getByLabel(/^Ends.*time/)).toHaveValue('01:30');
 });
+
+test('an admin deletes a draft', async ({ openApp }) => {
+  const page = await openApp('admin', { path: '/admin/events' });
+  await page.getByRole('radio', { name: 'Drafts' }).click();
+  await getText(page, SAMPLE_EVENTS.retreat.title).click();
+  await getButton(page, 'Delete draft').click();
+  await getButton(page, 'Delete').click();
+  await expect(getText(page, 'No drafts')).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import { saveEventContract } from '@domain/events/contracts';
+import { deleteEventDraftContract, saveEventContract } from '@domain/events/contracts';
 import { idSchema } from '@domain/fields';
 import { cancelEventContract } from '@domain/ticketing/contracts';
 import { eventCancellationCollection } from '@domain/ticketing/eventCancellation';
@@ -7,12 +7,14 @@ import type { ServerFeature } from '@server/lib/feature';
 
 import { cancelEvent } from './cancelEvent';
 import { completeEventCancellation, resumeEventCancellations } from './completeEventCancellation';
+import { deleteEventDraft } from './deleteEventDraft';
 import { eraseMemberData, exportMemberData } from './memberData';
 import { saveEvent } from './saveEvent';
 
 export const eventsFeature: ServerFeature = {
   callables: [
     implementCallable(saveEventContract, saveEvent),
+    implementCallable(deleteEventDraftContract, deleteEventDraft),
     implementCallable(cancelEventContract, cancelEvent),
   ],
   triggers: [

@@ -18,6 +18,7 @@ import type { ClubEvent } from '@domain/events/event';
 import { eventFormSchema, type EventFormValues } from '@domain/events/eventForm';
 
 import { useLinkedEnd } from '../core/useLinkedEnd';
+import { DeleteDraftButton } from './DeleteDraftButton';
 import { ScheduleFields, TicketFields, VenueFields } from './EventFormFields';
 
 /** Edits `event`, or creates one when it is absent. */
@@ -36,13 +37,17 @@ export function EventForm({
   const { control } = form;
   useLinkedEnd(form);
 
+  function closeForm(message: string): void {
+    releaseGuard();
+    showToast(message);
+    closeScreen();
+  }
+
   const { runMutation, isPending, isDisabled, errorMessage } = useFormSubmit(
     form,
     async (fields, status: 'draft' | 'published') => {
       await callFunction(saveEventContract, { ...fields, status, eventId: event?.id, requestId });
-      releaseGuard();
-      showToast(t(isPublished ? 'common.saved' : `events.form.savedAs.${status}`));
-      closeScreen();
+      closeForm(t(isPublished ? 'common.saved' : `events.form.savedAs.${status}`));
     },
   );
 
@@ -83,6 +88,7 @@ export function EventForm({
         <ScheduleFields control={control} />
         <VenueFields control={control} />
         <TicketFields control={control} />
+        {event?.status === 'draft' && <DeleteDraftButton eventId={event.id} onDeleted={() => closeForm(t('events.deletion.done'))} />}
       </ScrollContent>
     </StackScreen>
   );
