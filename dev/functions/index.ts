@@ -2,7 +2,10 @@ import { createFunctions } from '@server/createFunctions';
 
 import { createDevEnvironment } from '../environment';
 import { DEV_FEATURES } from './devFeatures';
+import { disableKeepAlive } from './disableKeepAlive';
 import { createDevProviders } from './providers';
+
+disableKeepAlive();
 
 export = createFunctions({
   features: DEV_FEATURES,
