@@ -1,6 +1,7 @@
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 
 import { BRAND_COLORS } from './domain/brand';
 import { version } from './package.json';
@@ -20,12 +21,24 @@ const PERMISSION_TEXTS = {
   },
 };
 
+/** Android's default of 6 MB is too little for a large guest list with its unsynced scans. */
+function raiseStorageLimit(config: ExpoConfig): ExpoConfig {
+  const key = 'AsyncStorage_db_size_in_MB';
+  return withGradleProperties(config, (gradleConfig) => ({
+    ...gradleConfig,
+    modResults: [
+      ...gradleConfig.modResults.filter((item) => !('key' in item && item.key === key)),
+      { type: 'property', key, value: '50' },
+    ],
+  }));
+}
+
 export function createAppConfig(assetDirectory: string): ExpoConfig {
   const applicationId = process.env.APPLICATION_ID ?? 'club.mimoza.app';
   const linkOrigin = process.env.EXPO_PUBLIC_LINK_ORIGIN;
   const linkHosts = linkOrigin ? [new URL(linkOrigin).host] : [];
 
-  return {
+  return raiseStorageLimit({
     name: 'Mimoza',
     slug: 'mimoza',
     version,
@@ -90,7 +103,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       'expo-secure-store',
       '@react-native-community/datetimepicker',
     ],
-  };
+  });
 }
 
 export default createAppConfig('./assets');

@@ -4,7 +4,7 @@ import type { ClubEvent } from '../events/event';
 import { instantSchema } from '../fields';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
 
-/** About 2.4 MB of the 6 MB that Android gives the app's storage. */
+/** About 2.4 MB, all of which is read at start-up. */
 export const MAX_STORED_ROW_COUNT = 12_000;
 /** A door can stay open after the announced end. */
 const END_GRACE_PERIOD_MS = 6 * HOUR_MS;

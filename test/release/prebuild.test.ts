@@ -71,6 +71,10 @@ test('Android has the identifier, schemes and verified links', () => {
   );
 });
 
+test('Android has room for large guest lists', () => {
+  expect(readOutput('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=50');
+});
+
 test('Android keeps only the permissions in use, counting those that libraries merge in', () => {
   const manifest = readOutput('android/app/src/main/AndroidManifest.xml');
   const libraryManifests = execFileSync('sh', [

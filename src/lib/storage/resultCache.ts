@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineMemberCache } from './memberStorage';
 import type { StoredValue } from './storedValue';
 
-/** Bounds start-up time, and stays well below Android's 6 MB AsyncStorage limit. */
+/** Every entry is read at start-up. */
 const MAX_CACHED_RESULT_COUNT = 60;
 
 const recentCacheKeys = defineMemberCache('recentResults', z.array(z.string()), []);
