@@ -1,5 +1,4 @@
-import type { RefusalReason } from '@domain/refusals';
-
+import { createCatalogue } from '../createCatalogue';
 import { account } from './account';
 import { admin } from './admin';
 import { auth } from './auth';
@@ -26,7 +25,7 @@ import { ticketing } from './ticketing';
 import { vip } from './vip';
 import { wallet } from './wallet';
 
-export const en = {
+export const en = createCatalogue({
   account,
   admin,
   auth,
@@ -52,21 +51,6 @@ export const en = {
   ticketing,
   vip,
   wallet,
-  refusals: {
-    ...common.refusals,
-    ...auth.refusals,
-    ...chat.refusals,
-    ...checkIn.refusals,
-    ...directory.refusals,
-    ...events.refusals,
-    ...jobs.refusals,
-    ...media.refusals,
-    ...membership.refusals,
-    ...moderation.refusals,
-    ...raffles.refusals,
-    ...ticketing.refusals,
-    ...vip.refusals,
-  } satisfies Record<RefusalReason, string>,
-};
+});
 
 export type Catalogue = typeof en;

@@ -1,3 +1,4 @@
+import { createCatalogue } from '../createCatalogue';
 import type { Catalogue } from '../en';
 import { account } from './account';
 import { admin } from './admin';
@@ -25,7 +26,7 @@ import { ticketing } from './ticketing';
 import { vip } from './vip';
 import { wallet } from './wallet';
 
-export const tr: Catalogue = {
+export const tr: Catalogue = createCatalogue({
   account,
   admin,
   auth,
@@ -51,19 +52,4 @@ export const tr: Catalogue = {
   ticketing,
   vip,
   wallet,
-  refusals: {
-    ...common.refusals,
-    ...auth.refusals,
-    ...chat.refusals,
-    ...checkIn.refusals,
-    ...directory.refusals,
-    ...events.refusals,
-    ...jobs.refusals,
-    ...media.refusals,
-    ...membership.refusals,
-    ...moderation.refusals,
-    ...raffles.refusals,
-    ...ticketing.refusals,
-    ...vip.refusals,
-  },
-};
+});
