@@ -43,6 +43,9 @@ export function QueryList<Item extends { id: string }>({
   const isLoadingMore = result.hasMore && result.items.length > 0 && !isOffline && !hasRefreshFailed;
   return (
     <FlashList
+      // Covered rows measure zero in a browser. If all of them are removed, nothing corrects FlashList's
+      // height estimate, and it never renders a row again.
+      key={String(!isFocused && result.items.length === 0)}
       data={result.items}
       CellRendererComponent={ListCell}
       keyExtractor={({ id }) => id}
