@@ -8,6 +8,7 @@ export const auditEntrySchema = z.object({
   action: z.enum([
     'event_saved',
     'event_cancelled',
+    'event_deleted',
     'holders_messaged',
     'order_refunded',
     'check_in_undone',

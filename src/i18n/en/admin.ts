@@ -87,6 +87,7 @@ export const admin = {
     emptyMessage: 'Every admin action will be listed here.',
     actions: {
       event_saved: 'Event saved',
+      event_deleted: 'Draft event deleted',
       event_cancelled: 'Event cancelled',
       holders_messaged: 'Guests messaged',
       order_refunded: 'Order refunded',

@@ -89,6 +89,7 @@ export const admin: Catalogue['admin'] = {
     emptyMessage: 'Yöneticilerin her işlemi burada listelenecek.',
     actions: {
       event_saved: 'Etkinlik kaydedildi',
+      event_deleted: 'Etkinlik taslağı silindi',
       event_cancelled: 'Etkinlik iptal edildi',
       holders_messaged: 'Katılımcılara mesaj gönderildi',
       order_refunded: 'Sipariş iade edildi',
