@@ -13,8 +13,16 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == memberId;
     }
 
+    // An ID token outlives a password change by up to an hour. The minute lets the changing device sign in again.
+    function isSessionCurrent() {
+      let validSince = getCaller().get('sessionsValidSince', null);
+      return validSince == null
+        || request.auth.token.auth_time * 1000 >= validSince.toMillis()
+        || request.time < validSince + duration.value(1, 'm');
+    }
+
     function isActive() {
-      return request.auth != null && getCaller().status == 'active';
+      return request.auth != null && getCaller().status == 'active' && isSessionCurrent();
     }
 
     function isAdmin() {

@@ -26,6 +26,8 @@ export type Actor = keyof typeof MEMBER_OVERRIDES | 'guest' | 'nonMember';
 export const ACTIVE_ACTORS: Actor[] = ['member', 'otherMember', 'vip', 'lapsedVip', 'admin'];
 export const ALL_ACTORS: Actor[] = ['guest', 'nonMember', 'pending', 'suspended', ...ACTIVE_ACTORS];
 
+export const SIGN_IN_TIME = new Date('2026-06-01T12:00:00Z');
+
 /** Gives the calling test file its own emulator project with the real rules and one member per actor. */
 export function setUpRulesEnvironment() {
   let environment: RulesTestEnvironment;
@@ -38,7 +40,9 @@ export function setUpRulesEnvironment() {
   function getClient(actor: Actor) {
     if (!clients.has(actor)) {
       const context =
-        actor === 'guest' ? environment.unauthenticatedContext() : environment.authenticatedContext(actor);
+        actor === 'guest'
+          ? environment.unauthenticatedContext()
+          : environment.authenticatedContext(actor, { auth_time: SIGN_IN_TIME.getTime() / 1000 });
       clients.set(actor, context.firestore());
     }
     return clients.get(actor);
