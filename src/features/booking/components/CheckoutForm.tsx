@@ -48,7 +48,7 @@ export function CheckoutForm({ event }: { event: ClubEvent }): ReactNode {
   const requestIdsRef = useRef<Record<string, string>>({});
   const releaseGuard = useDiscardGuard(guestNames.some((name) => name.trim() !== ''));
 
-  const mutation = useMutation(async () => {
+  async function submitOrder(): Promise<void> {
     const input = {
       eventId: event.id,
       quantity,
@@ -64,7 +64,8 @@ export function CheckoutForm({ event }: { event: ClubEvent }): ReactNode {
     );
     releaseGuard();
     replaceScreen('Order', { orderId, step: 'payment' });
-  });
+  }
+  const mutation = useMutation(submitOrder, { errorDisplay: 'inline' });
 
   return (
     <StackScreen
