@@ -11,7 +11,7 @@ import { testEnvironment } from '@test/environment';
 
 import { callAs } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { getButton, getField, getText } from '../support/locators';
+import { getButton, getField, getText, waitForStatistics } from '../support/locators';
 import { listMail, waitForMail } from '../support/mail';
 import { waitForNotices } from '../support/notices';
 
@@ -28,6 +28,7 @@ function createOrder() {
 
 test('an admin pages through the orders and refunds one', async ({ openApp }) => {
   const page = await openApp('admin', { path: `/admin/events/${gala.id}` });
+  await waitForStatistics(page);
   await getButton(page, 'Orders').click();
   await getButton(page, /^Defne Paid 2 tickets · ₺2,500/).click();
   await expect(getText(page, email)).toBeVisible();
@@ -61,6 +62,7 @@ test('search finds an order beyond the first page, and a suspended buyer’s', a
 
 test('cancelling an event refunds every order and mails each buyer once', async ({ openApp, server }) => {
   const page = await openApp('admin', { path: `/admin/events/${gala.id}` });
+  await waitForStatistics(page);
   await getButton(page, 'Cancel event').click();
   await getButton(page.getByRole('dialog', { name: 'Cancel this event?' }), 'Cancel event').click();
 
@@ -73,6 +75,7 @@ test('cancelling an event refunds every order and mails each buyer once', async 
 
 test('an admin messages the ticket holders', async ({ openApp, server }) => {
   const page = await openApp('admin', { path: `/admin/events/${breakfast.id}` });
+  await waitForStatistics(page);
   await getButton(page, 'Message ticket holders').click();
   await getField(page, 'Message').fill('Use the garden entrance.');
   await getButton(page, 'Send message').click();

@@ -7,7 +7,7 @@ import { parseQrText } from '@domain/tickets/qrText';
 import { testEnvironment } from '@test/environment';
 
 import { expect, test } from '../support/fixtures';
-import { getButton, getField, getText, selectTab } from '../support/locators';
+import { getButton, getField, getText, selectTab, waitForStatistics } from '../support/locators';
 import { decodeQrCode } from '../support/qrCodes';
 
 const { gala, ceramics } = SAMPLE_EVENTS;
@@ -146,4 +146,21 @@ test('a device in New York adds an Istanbul event at the right instant, and asks
   await page.reload();
   await getButton(page, 'Added').click();
   await expect(page.getByRole('dialog', { name: 'Add it again?' })).toBeVisible();
+});
+
+test('the README’s steps lead from an RSVP to a checked-in ticket', async ({ openApp }) => {
+  const page = await openApp('newcomer');
+  await getText(page, 'Founders’ Breakfast').click();
+  await getButton(page, 'RSVP').click();
+  await getButton(page, 'View ticket').click();
+
+  const adminPage = await openApp('admin');
+  await selectTab(adminPage, 'Profile');
+  for (const name of [/^Admin/, /^Events/, /^Founders’ Breakfast/]) await getButton(adminPage, name).click();
+  await waitForStatistics(adminPage);
+  await expect(getButton(adminPage, 'Open scanner')).toBeVisible();
+  await adminPage.getByRole('searchbox').fill('hannah');
+  await getButton(adminPage, /^Check in/).click();
+
+  await expect(getText(page, 'Checked in')).toBeVisible();
 });

@@ -6,7 +6,7 @@ import { orderCollection } from '@domain/ticketing/order';
 import { getReference } from '@server/lib/firestore';
 
 import { callAs } from '../support/api';
-import { getButton, getText } from '../support/locators';
+import { getButton, getText, waitForStatistics } from '../support/locators';
 import { waitForNotices } from '../support/notices';
 import { defineTour } from '../support/screenshots';
 
@@ -19,6 +19,7 @@ defineTour('orders', async ({ openApp, captureScreen, server, text: { common, ti
     requestId: randomUUID(),
   });
   const page = await openApp('admin', { path: `/admin/events/${eventId}` });
+  await waitForStatistics(page);
   await getButton(page, ticketing.message.title).click();
   await captureScreen(page, 'holders-message');
   await getButton(page, common.back).click();

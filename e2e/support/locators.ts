@@ -17,3 +17,11 @@ export function getField(scope: Page | Locator, name: string) {
 export async function selectTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
+
+/** The dashboard's rows move when its statistics arrive, and a click during the move is lost. */
+export async function waitForStatistics(page: Page) {
+  await page
+    .getByTestId(/^statistic-/)
+    .first()
+    .waitFor();
+}
