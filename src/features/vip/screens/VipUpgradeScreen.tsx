@@ -86,6 +86,13 @@ export function VipUpgradeScreen(): ReactNode {
           message={status?.summary ?? t('vip.introduction')}
         />
         {status?.subscription?.status === 'grace' && <Notice tone="warning" message={t('vip.graceNotice')} />}
+        {storefront === null && status === null && (
+          <EmptyState
+            icon={Hourglass}
+            title={t('vip.unavailable.title')}
+            message={t('vip.unavailable.message')}
+          />
+        )}
         <Section title={t('vip.benefits.title')}>
           <RowGroup>
             {BENEFITS.map(({ name, icon }) => (
@@ -101,13 +108,6 @@ export function VipUpgradeScreen(): ReactNode {
         <LoadPlaceholder state={storefrontResult} cardCount={1} />
         {storefront && (
           <SubscriptionTerms storefront={storefront} willRenew={status?.subscription?.willRenew ?? true} />
-        )}
-        {storefront === null && status === null && (
-          <EmptyState
-            icon={Hourglass}
-            title={t('vip.unavailable.title')}
-            message={t('vip.unavailable.message')}
-          />
         )}
       </ScrollContent>
     </StackScreen>
