@@ -64,4 +64,8 @@ export const saveEventContract = defineCallable({
 });
 
 export const deleteEventDraftContract = defineCallable({
- name: 'deleteEventDraft', access: 'admin', input: z.object({ eventId: idSchema }), output: emptySchema });
+  name: 'deleteEventDraft',
+  access: 'admin',
+  input: z.object({ eventId: idSchema }),
+  output: emptySchema,
+});

@@ -61,7 +61,12 @@ export const events = {
     publish: 'Publish',
     savedAs: { draft: 'Saved to Drafts', published: 'Event published' },
   },
-  deletion: { action: 'Delete draft', title: 'Delete this draft?', message: 'This can’t be undone.', done: 'Draft deleted' },
+  deletion: {
+    action: 'Delete draft',
+    title: 'Delete this draft?',
+    message: 'This can’t be undone.',
+    done: 'Draft deleted',
+  },
   refusals: {
     event_not_deletable: 'Only a draft that never had a ticket can be deleted.',
     end_before_start: 'The end must be after the start.',

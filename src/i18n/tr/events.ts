@@ -60,7 +60,12 @@ export const events: Catalogue['events'] = {
     publish: 'Yayımla',
     savedAs: { draft: 'Taslaklara kaydedildi', published: 'Etkinlik yayımlandı' },
   },
-  deletion: { action: 'Taslağı sil', title: 'Taslak silinsin mi?', message: 'Bu işlem geri alınamaz.', done: 'Taslak silindi' },
+  deletion: {
+    action: 'Taslağı sil',
+    title: 'Taslak silinsin mi?',
+    message: 'Bu işlem geri alınamaz.',
+    done: 'Taslak silindi',
+  },
   refusals: {
     event_not_deletable: 'Yalnızca hiç bilet verilmemiş taslaklar silinebilir.',
     end_before_start: 'Bitiş, başlangıçtan sonra olmalı.',

@@ -14,11 +14,16 @@ it('deletes only a draft that never had a ticket, also when the request repeats'
   await server.addEvent({ id: 'draft', status: 'draft' });
   await server.addEvent({ id: 'published' });
   await server.addEvent({ id: 'withdrawn', status: 'draft' });
-  await server.addDocuments(ticketCollection, [buildTicket({ eventId: 'withdrawn', memberId: admin.id, status: 'refunded' })]);
+  await server.addDocuments(ticketCollection, [
+    buildTicket({ eventId: 'withdrawn', memberId: admin.id, status: 'refunded' }),
+  ]);
 
   await deleteDraft('draft');
   await deleteDraft('draft');
   await expectRefusal(deleteDraft('published'), 'event_not_deletable');
   await expectRefusal(deleteDraft('withdrawn'), 'event_not_deletable');
-  expect((await server.readCollection(eventCollection)).map(({ id }) => id)).toEqual(['published', 'withdrawn']);
+  expect((await server.readCollection(eventCollection)).map(({ id }) => id)).toEqual([
+    'published',
+    'withdrawn',
+  ]);
 });

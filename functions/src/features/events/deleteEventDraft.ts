@@ -17,7 +17,11 @@ export const deleteEventDraft: Handler<typeof deleteEventDraftContract> = async 
       throw createRefusal('event_not_deletable', `Event ${eventId} is not a draft without tickets.`);
     }
     transaction.delete(reference);
-    recordAuditEntry(context, transaction, { action: 'event_deleted', targetId: eventId, targetLabel: event.title });
+    recordAuditEntry(context, transaction, {
+      action: 'event_deleted',
+      targetId: eventId,
+      targetLabel: event.title,
+    });
   });
   return {};
 };

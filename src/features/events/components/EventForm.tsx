@@ -88,7 +88,9 @@ export function EventForm({
         <ScheduleFields control={control} />
         <VenueFields control={control} />
         <TicketFields control={control} />
-        {event?.status === 'draft' && <DeleteDraftButton eventId={event.id} onDeleted={() => closeForm(t('events.deletion.done'))} />}
+        {event?.status === 'draft' && (
+          <DeleteDraftButton eventId={event.id} onDeleted={() => closeForm(t('events.deletion.done'))} />
+        )}
       </ScrollContent>
     </StackScreen>
   );
