@@ -1,6 +1,7 @@
 import type {
   CollectionReference,
   DocumentReference,
+  DocumentSnapshot,
   Firestore,
   FirestoreDataConverter,
   Query,
@@ -9,16 +10,21 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import { ZodError } from 'zod';
+import { ZodError, type ZodType } from 'zod';
 
 import type { CollectionDefinition, QuerySpec, StoredDocument } from '@domain/collection';
+
+/** Precondition: the document exists. */
+export function parseDocument<Model>(schema: ZodType<Model>, snapshot: DocumentSnapshot): Model {
+  return schema.parse({ ...snapshot.data(), id: snapshot.id });
+}
 
 function createConverter<Model extends StoredDocument>({
   schema,
 }: CollectionDefinition<Model>): FirestoreDataConverter<Model, Model> {
   return {
     toFirestore: <Data>(model: Data): Data => model,
-    fromFirestore: (snapshot) => schema.parse({ ...snapshot.data(), id: snapshot.id }),
+    fromFirestore: (snapshot) => parseDocument(schema, snapshot),
   };
 }
 
@@ -91,7 +97,7 @@ export async function readDocumentsById<Model extends StoredDocument>(
   return new Map(
     snapshots
       .filter((snapshot) => snapshot.exists)
-      .map((snapshot) => [snapshot.id, collection.schema.parse({ ...snapshot.data(), id: snapshot.id })]),
+      .map((snapshot) => [snapshot.id, parseDocument(collection.schema, snapshot)]),
   );
 }
 

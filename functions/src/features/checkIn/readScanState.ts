@@ -7,7 +7,7 @@ import { eventCollection, eventSchema, type ClubEvent } from '@domain/events/eve
 import { memberCollection, memberSchema } from '@domain/members/member';
 import { ticketCollection, ticketSchema, type Ticket } from '@domain/tickets/ticket';
 import type { DeferredCallerContext } from '@server/lib/callable';
-import { getReference } from '@server/lib/firestore';
+import { getReference, parseDocument } from '@server/lib/firestore';
 import { createRefusal } from '@server/lib/refusal';
 
 interface TicketState {
@@ -24,11 +24,11 @@ export interface ScanState {
   ticketState: TicketState | undefined;
 }
 
-function parseDocument<Model>(
+function parseOptionalDocument<Model>(
   schema: z.ZodType<Model>,
   snapshot: DocumentSnapshot | undefined,
 ): Model | undefined {
-  return snapshot?.exists ? schema.parse({ ...snapshot.data(), id: snapshot.id }) : undefined;
+  return snapshot?.exists ? parseDocument(schema, snapshot) : undefined;
 }
 
 /** Authorises the caller and reads all that decides a scan in two round trips; the second is for the holder. */
@@ -42,12 +42,12 @@ export async function readScanState(
     firestore.doc(`${scanCollection.path}/${scanId}`),
     ...(ticketId === null ? [] : [firestore.doc(`${ticketCollection.path}/${ticketId}`)]),
   );
-  authorizeCaller(parseDocument(memberSchema, callerSnapshot));
-  const event = parseDocument(eventSchema, eventSnapshot);
+  authorizeCaller(parseOptionalDocument(memberSchema, callerSnapshot));
+  const event = parseOptionalDocument(eventSchema, eventSnapshot);
   if (event === undefined) throw createRefusal('event_not_found', `Event ${eventId} does not exist.`);
 
-  const loggedScan = parseDocument(scanSchema, scanSnapshot);
-  const ticket = parseDocument(ticketSchema, ticketSnapshot);
+  const loggedScan = parseOptionalDocument(scanSchema, scanSnapshot);
+  const ticket = parseOptionalDocument(ticketSchema, ticketSnapshot);
   if (ticket === undefined) return { event, loggedScan, ticketState: undefined };
   const holder = (await getReference(firestore, memberCollection, ticket.memberId).get()).data();
   const guest = createGuest(ticket, holder);
