@@ -7,7 +7,7 @@ import type { ServerFeature } from '@server/lib/feature';
 import { deleteAllPages, readAllPages } from '@server/lib/firestore';
 import { updateAllPages } from '@server/lib/updateAllPages';
 
-import { anonymiseReportedMember } from './reportRetention';
+import { anonymizeReportedMember } from './reportRetention';
 
 /** Omits evidence, and blocks and reports against her: they would expose other members. */
 export const exportMemberData: ServerFeature['exportMemberData'] = async ({ firestore }, member) => {
@@ -31,7 +31,7 @@ export const eraseMemberData: ServerFeature['eraseMemberData'] = async (dependen
   const { firestore } = dependencies;
   await deleteAllPages(firestore, buildOwnBlocksQuery(member.id));
   await deleteAllPages(firestore, buildBlocksAgainstMemberQuery(member.id));
-  await anonymiseReportedMember(dependencies, member.id);
+  await anonymizeReportedMember(dependencies, member.id);
   await updateAllPages(firestore, buildMemberReportsQuery('reporterId', member.id), {
     reporterId: null,
     details: '',

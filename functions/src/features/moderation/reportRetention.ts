@@ -35,7 +35,7 @@ export function deleteExpiredReports(dependencies: Dependencies): Promise<void> 
 }
 
 /** Keeps the reason, reporter and outcome of each report about `memberId`, and closes the open ones. */
-export function anonymiseReportedMember(dependencies: Dependencies, memberId: string): Promise<void> {
+export function anonymizeReportedMember(dependencies: Dependencies, memberId: string): Promise<void> {
   const { firestore, getCurrentTime } = dependencies;
   return eraseReports(dependencies, buildMemberReportsQuery('reportedMemberId', memberId), ({ id, status }) =>
     getReference(firestore, reportCollection, id).update({
