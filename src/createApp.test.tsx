@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import type { AppProps } from '@/createApp';
@@ -18,6 +18,7 @@ import { memberCollection, type Member } from '@domain/members/member';
 import { formatMemberNumber } from '@domain/members/memberNumber';
 import { updateProfileContract } from '@domain/profile/contracts';
 import { setAppState } from '@test/native/device';
+import { pressButton } from '@test/native/pressButton';
 import { mountApp, renderApp, restartApp } from '@test/native/renderApp';
 import { createSampleClub, SAMPLE_IDS } from '@test/native/sampleClub';
 import { resetStores } from '@test/native/stores';
@@ -56,11 +57,6 @@ async function launchAs(overrides: Partial<Member> = {}) {
   const updateMember = (fields: Partial<Member>) =>
     act(async () => backend.setDocuments(memberCollection, [{ ...member, ...fields }]));
   return { backend, updateMember };
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 afterEach(restoreStorage);

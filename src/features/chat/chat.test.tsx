@@ -25,6 +25,7 @@ import { notificationSettingsSchema } from '@domain/notifications/settings';
 import { addMilliseconds } from '@domain/time/durations';
 import { setAppState, setNetworkConnected } from '@test/native/device';
 import { createFirebaseError } from '@test/native/FakeBackend';
+import { pressButton } from '@test/native/pressButton';
 import { createBackend, renderApp, restartApp } from '@test/native/renderApp';
 
 const mockPickedImage = {
@@ -61,11 +62,6 @@ function createChatBackend(
   ]);
   backend.mockCallable(markConversationReadContract);
   return backend;
-}
-
-async function pressButton(name: string | RegExp, role = 'button') {
-  const button = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function openThread() {

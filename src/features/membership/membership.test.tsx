@@ -10,14 +10,10 @@ import { setMemberStatusContract } from '@domain/membership/contracts';
 import { updateProfileContract } from '@domain/profile/contracts';
 import { createSearchTokens } from '@domain/search';
 import { setNetworkConnected } from '@test/native/device';
+import { pressLastButton } from '@test/native/pressButton';
 import { createBackend, renderApp } from '@test/native/renderApp';
 
 jest.mock('@/platform/shareFile', () => ({ shareFile: jest.fn() }));
-
-async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(buttons.at(-1)!));
-}
 
 async function openAdminHome() {
   const admin = buildMember({ role: 'admin', firstName: 'Leyla' });
@@ -27,7 +23,7 @@ async function openAdminHome() {
   }));
   await renderApp(backend);
   fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
-  await pressButton(/^Admin/);
+  await pressLastButton(/^Admin/);
   return { admin, backend, setMemberStatus };
 }
 
@@ -36,13 +32,13 @@ test('an admin approves every applicant at once, but not while offline', async (
   const applicants = [buildMember({ status: 'pending' }), buildMember({ status: 'pending' })];
   await act(async () => backend.setDocuments(memberCollection, applicants));
   expect(screen.getByRole('button', { name: 'Applications' })).toHaveTextContent(/2$/);
-  await pressButton('Applications');
-  await pressButton('Select all');
+  await pressLastButton('Applications');
+  await pressLastButton('Select all');
 
   await setNetworkConnected(false);
   expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
   await setNetworkConnected(true);
-  await pressButton('Approve');
+  await pressLastButton('Approve');
 
   expect(await screen.findByText('2 applications approved')).toBeOnTheScreen();
   expect(setMemberStatus).toHaveBeenCalledWith({
@@ -59,15 +55,15 @@ test('a suspension needs a reason', async () => {
       buildMember({ firstName: 'Ada', searchTokens: createSearchTokens('Ada') }),
     ]),
   );
-  await pressButton(/^Members/);
-  await pressButton(/Ada/);
-  await pressButton('Suspend');
+  await pressLastButton(/^Members/);
+  await pressLastButton(/Ada/);
+  await pressLastButton('Suspend');
   await screen.findByText('Suspend Ada?');
-  await pressButton('Suspend');
+  await pressLastButton('Suspend');
   expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
 
   fireEvent.changeText(screen.getByLabelText('Reason'), ' Spam ');
-  await pressButton('Suspend');
+  await pressLastButton('Suspend');
   await screen.findByText('Membership suspended');
   expect(setMemberStatus.mock.calls).toMatchObject([[{ status: 'suspended', reason: 'Spam' }]]);
 });
@@ -83,7 +79,7 @@ test('the activity log names the action, its target and the admin', async () => 
     createdAt: '2027-01-14T16:30:00Z',
   };
   await act(async () => backend.setDocuments(auditCollection, [auditEntrySchema.parse(entry)]));
-  await pressButton(/^Activity log/);
+  await pressLastButton(/^Activity log/);
 
   expect(await screen.findByText('Event saved: Gala')).toBeOnTheScreen();
   expect(await screen.findByText('Leyla · 14 Jan 2027 19:30')).toBeOnTheScreen();
@@ -94,9 +90,9 @@ test('a member edits her name', async () => {
   const updateProfile = backend.mockCallable(updateProfileContract);
   await renderApp(backend);
   fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
-  await pressButton('Edit profile');
+  await pressLastButton('Edit profile');
   fireEvent.changeText(await screen.findByLabelText('First name'), ' Ada  Su ');
-  await pressButton('Save');
+  await pressLastButton('Save');
 
   await screen.findByText('Saved');
   expect(updateProfile).toHaveBeenCalledWith({ firstName: 'Ada Su', photoUrl: null });
@@ -118,15 +114,15 @@ test('a declined applicant reads the reason, exports her data, and deletes her a
   expect(await screen.findByText('We couldn’t approve your application')).toBeOnTheScreen();
   expect(screen.getByText('Reason: Duplicate application.')).toBeOnTheScreen();
 
-  await pressButton(/^Download my data/);
+  await pressLastButton(/^Download my data/);
   await waitFor(() =>
     expect(shareFile).toHaveBeenCalledWith(expect.objectContaining({ content: '{"member":{}}' })),
   );
 
-  await pressButton('Delete my account');
+  await pressLastButton('Delete my account');
   await screen.findByText('What you’ll lose');
-  await pressButton('Delete my account');
-  await pressButton('Delete for good');
+  await pressLastButton('Delete my account');
+  await pressLastButton('Delete for good');
   expect(await screen.findByText('Your account is deleted.')).toBeOnTheScreen();
   await waitFor(async () =>
     expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(

@@ -16,6 +16,7 @@ import {
 import { DELETED_MEMBER_ID, orderCollection } from '@domain/ticketing/order';
 import { setNetworkConnected } from '@test/native/device';
 import { createRefusalResponse } from '@test/native/FakeBackend';
+import { pressLastButton } from '@test/native/pressButton';
 import { createBackend, renderApp } from '@test/native/renderApp';
 
 const admin = buildMember({ role: 'admin', firstName: 'Leyla' });
@@ -43,19 +44,14 @@ async function renderScreen(screenName: 'EventOrders' | 'MessageHolders' | 'Even
   return backend;
 }
 
-async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(buttons.at(-1)!));
-}
-
 test('refunds an order only after confirmation, and not offline', async () => {
   const backend = await renderScreen('EventOrders');
   const refundOrder = backend.mockCallable(refundOrderContract);
-  await pressButton(/Former member/);
-  await pressButton('Refund order');
+  await pressLastButton(/Former member/);
+  await pressLastButton('Refund order');
   expect(refundOrder).not.toHaveBeenCalled();
 
-  await pressButton('Refund ₺1,250');
+  await pressLastButton('Refund ₺1,250');
   await waitFor(() => expect(refundOrder).toHaveBeenCalledWith({ orderId: order.id }));
 
   await setNetworkConnected(false);
@@ -75,16 +71,16 @@ test('cancels an event, shows its refund progress and retries a failed refund', 
     backend.setDocuments(orderCollection, [{ ...order, refundStatus: 'failing', refundAttemptCount: 2 }]);
     return {};
   });
-  await pressButton('Cancel event');
+  await pressLastButton('Cancel event');
   await screen.findByText('Cancel this event?');
-  await pressButton('Cancel event');
+  await pressLastButton('Cancel event');
 
   expect(
     await screen.findByRole('progressbar', { name: '1,200 of 2,000 orders refunded.' }),
   ).toBeOnTheScreen();
-  await pressButton('1 refund failed');
-  await pressButton(/Former member/);
-  await pressButton('Retry now');
+  await pressLastButton('1 refund failed');
+  await pressLastButton(/Former member/);
+  await pressLastButton('Retry now');
   expect(refundOrder).toHaveBeenCalledWith({ orderId: order.id });
 });
 
@@ -93,12 +89,12 @@ test('keeps a message that the server refuses, and shows the reason', async () =
   backend.mockCallable(messageHoldersContract, () =>
     Promise.reject(createRefusalResponse('no_ticket_holders')),
   );
-  await pressButton('Send message');
+  await pressLastButton('Send message');
   expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
 
   fireEvent.changeText(screen.getByLabelText('Message'), 'Doors open at seven.');
-  await pressButton('Send message');
-  await pressButton('Send');
+  await pressLastButton('Send message');
+  await pressLastButton('Send');
 
   expect(await screen.findByText('Nobody holds a ticket for this event yet.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Doors open at seven.')).toBeOnTheScreen();
